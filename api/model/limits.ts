@@ -1,0 +1,56 @@
+/** Input limits for forms, callables and `firestore.rules`. Lengths count UTF-16 code units. */
+export const LIMITS = {
+  emailLength: 254,
+  displayNameLength: 60,
+  aliasLength: 30,
+  aliasCount: 10,
+  groupNameLength: 60,
+  groupMemberCount: 200,
+  projectNameLength: 60,
+  projectCount: 100,
+  tagLabelLength: 30,
+  tagCount: 200,
+  documentTagCount: 20,
+  vocabularyTermLength: 40,
+  vocabularyTermCount: 200,
+  titleLength: 200,
+  documentBodyLength: 100_000,
+  speakerNameLength: 60,
+  segmentTextLength: 2_000,
+  transcriptFileBytes: 2_000_000,
+  recordingDurationSec: 3 * 60 * 60,
+  audioFileBytes: 200 * 1024 * 1024,
+  captionChunkBytes: 256 * 1024,
+  bookmarkCount: 500,
+  searchQueryLength: 100,
+  questionLength: 500,
+  eventNoteLength: 2_000,
+  postBodyLength: 10_000,
+  commentLength: 2_000,
+  pollOptionLength: 100,
+  pollOptionCount: 10,
+  messageLength: 4_000,
+  studyUnitCount: 500,
+} as const;
+
+export interface RateLimit {
+  maxCount: number;
+  windowMs: number;
+}
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+
+/** Calls allowed in a fixed window, for each user unless the name gives another subject. */
+export const RATE_LIMITS = {
+  signInCodePerEmail: { maxCount: 5, windowMs: HOUR_MS },
+  signInCodePerIpAddress: { maxCount: 300, windowMs: HOUR_MS },
+  createGroup: { maxCount: 20, windowMs: HOUR_MS },
+  joinGroup: { maxCount: 10, windowMs: 10 * MINUTE_MS },
+  uploadAudio: { maxCount: 120, windowMs: HOUR_MS },
+  retryProcessing: { maxCount: 20, windowMs: HOUR_MS },
+  importTranscript: { maxCount: 30, windowMs: HOUR_MS },
+  translateCaption: { maxCount: 12, windowMs: MINUTE_MS },
+  search: { maxCount: 120, windowMs: MINUTE_MS },
+  ask: { maxCount: 60, windowMs: HOUR_MS },
+} as const satisfies Record<string, RateLimit>;

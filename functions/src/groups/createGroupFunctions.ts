@@ -1,0 +1,6 @@
+import type { ServiceClients } from '../clients/types';
+import type { FunctionExports } from '../common/types';
+
+export function createGroupFunctions(_clients: ServiceClients): FunctionExports {
+  return {};
+}

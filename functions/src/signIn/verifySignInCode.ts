@@ -1,0 +1,46 @@
+import { FirebaseAuthError, getAuth, type UserRecord } from 'firebase-admin/auth';
+import { FieldValue, getFirestore } from 'firebase-admin/firestore';
+
+import type { InterfaceLanguage } from '~/api/model/language';
+import { getUserPath } from '~/api/model/paths';
+import type { verifySignInCodeCallable } from '~/api/model/signIn';
+import { notificationPreferencesSchema } from '~/api/model/user';
+
+import type { RequestOf } from '../common/createCallable';
+import { consumeSignInCode } from './signInCodes';
+
+async function findOrCreateUser(email: string): Promise<UserRecord> {
+  try {
+    return await getAuth().getUserByEmail(email);
+  } catch (error) {
+    if (error instanceof FirebaseAuthError && error.code === 'auth/user-not-found') {
+      return getAuth().createUser({ email, emailVerified: true });
+    }
+    throw error;
+  }
+}
+
+async function ensureProfile(userId: string, language: InterfaceLanguage): Promise<void> {
+  const reference = getFirestore().doc(getUserPath(userId));
+  await getFirestore().runTransaction(async (transaction) => {
+    if (!(await transaction.get(reference)).exists) {
+      transaction.create(reference, {
+        displayName: null,
+        language,
+        notificationPreferences: notificationPreferencesSchema.parse({}),
+        createdAt: FieldValue.serverTimestamp(),
+      });
+    }
+  });
+}
+
+export async function verifySignInCode({
+  email,
+  code,
+  language,
+}: RequestOf<typeof verifySignInCodeCallable>): Promise<{ customToken: string }> {
+  await consumeSignInCode(email, code);
+  const user = await findOrCreateUser(email);
+  await ensureProfile(user.uid, language);
+  return { customToken: await getAuth().createCustomToken(user.uid) };
+}

@@ -1,0 +1,3 @@
+import type { chat as korean } from '../ko/chat';
+
+export const chat: typeof korean = {};

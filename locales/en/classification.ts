@@ -1,0 +1,3 @@
+import type { classification as korean } from '../ko/classification';
+
+export const classification: typeof korean = {};

@@ -1,0 +1,3 @@
+import type { documents as korean } from '../ko/documents';
+
+export const documents: typeof korean = {};

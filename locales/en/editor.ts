@@ -1,0 +1,3 @@
+import type { editor as korean } from '../ko/editor';
+
+export const editor: typeof korean = {};

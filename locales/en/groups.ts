@@ -1,0 +1,3 @@
+import type { groups as korean } from '../ko/groups';
+
+export const groups: typeof korean = {};

@@ -1,0 +1,3 @@
+import type { members as korean } from '../ko/members';
+
+export const members: typeof korean = {};

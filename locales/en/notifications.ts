@@ -1,0 +1,3 @@
+import type { notifications as korean } from '../ko/notifications';
+
+export const notifications: typeof korean = {};

@@ -1,0 +1,3 @@
+import type { signIn as korean } from '../ko/signIn';
+
+export const signIn: typeof korean = {};

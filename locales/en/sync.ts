@@ -1,0 +1,3 @@
+import type { sync as korean } from '../ko/sync';
+
+export const sync: typeof korean = {};

@@ -1,0 +1,3 @@
+import type { transfer as korean } from '../ko/transfer';
+
+export const transfer: typeof korean = {};

@@ -1,0 +1,3 @@
+import type { ui as korean } from '../ko/ui';
+
+export const ui: typeof korean = {};
