@@ -1,0 +1,10 @@
+// Expo transpiles only this file, so importing another TypeScript module needs a loader.
+import 'tsx/cjs';
+
+import { createAppConfig } from '../app.config';
+
+export default {
+  ...createAppConfig('../assets'),
+  platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/icon.png' },
+};
