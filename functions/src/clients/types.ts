@@ -106,6 +106,9 @@ export interface AnswerGenerator {
   generateAnswer(request: AnswerRequest): Promise<GeneratedAnswer>;
 }
 
+/** The length of every embedding. The vector indexes in firestore.indexes.json declare it too. */
+export const EMBEDDING_DIMENSION_COUNT = 1024;
+
 export interface Embedder {
   /** Returns one vector for each of `texts`, in order. */
   embedTexts(texts: string[], signal: AbortSignal): Promise<number[][]>;
