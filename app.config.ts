@@ -7,7 +7,7 @@ const APPLICATION_ID = 'app.doran.mobile';
 const COLORS = { accent: '#ffa41f', darkBackground: '#27272a', lightBackground: '#f4f4f5' };
 
 /** Android's default of 6 MB is too small for the query cache. */
-const ASYNC_STORAGE_SIZE_MB = 200;
+const ASYNC_STORAGE_SIZE_MB = 128;
 
 const IOS_STRINGS = {
   en: {

@@ -13,6 +13,7 @@ export const TEST_LOGINS: TestLogin[] = [
   { userId: 'seoyeon', email: 'seoyeon@example.com', displayName: '이서연', language: 'ko' },
   { userId: 'doyun', email: 'doyun@example.com', displayName: '최도윤', language: 'ko' },
   { userId: 'emma', email: 'emma@example.com', displayName: 'Emma Clarke', language: 'en' },
+  { userId: 'daniel', email: 'daniel@example.com', displayName: 'Daniel Ortiz', language: 'en' },
 ];
 
 /** Returns a token for `signInWithCustomToken`. Only the Auth emulator accepts unsigned JSON. */
