@@ -62,6 +62,7 @@ module.exports = {
     {
       ...nodeConfig,
       displayName: 'integration',
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setUpIntegration.ts'],
       testMatch: ['<rootDir>/tests/integration/**/*.test.ts'],
     },
   ],
