@@ -1,5 +1,5 @@
 import type { Auth } from 'firebase/auth';
-import { collection, doc, type Firestore } from 'firebase/firestore';
+import { collection, disableNetwork, doc, enableNetwork, type Firestore } from 'firebase/firestore';
 import { type Functions, httpsCallable, type HttpsCallableOptions } from 'firebase/functions';
 import type { z } from 'zod';
 
@@ -16,6 +16,12 @@ export interface Backend {
 /** Returns a new random document id. Needs no network. */
 export function generateId({ firestore }: Backend): string {
   return doc(collection(firestore, 'ids')).id;
+}
+
+/** Reconnects at once. On a phone, Firestore would otherwise wait out a backoff of up to 60 s. */
+export async function reconnectFirestore({ firestore }: Backend): Promise<void> {
+  // Both calls are queued together, so that no other operation runs while the network is disabled.
+  await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
 }
 
 /** Calls the function of `contract`, and rejects with an `AppError`. */

@@ -20,7 +20,7 @@ export const dateSchema = z.union([
   z.custom<TimestampLike>(isTimestampLike).transform((timestamp) => timestamp.toDate()),
 ]);
 
-/** Returns a schema for required, trimmed text of at most `maxLength` code units. */
+/** Returns a schema for required, trimmed text of at most `maxLength` code points. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().min(1).max(maxLength);
 }

@@ -1,4 +1,4 @@
-/** Input limits for forms, callables and `firestore.rules`. Lengths count UTF-16 code units. */
+/** Input limits for forms, callables and `firestore.rules`. Lengths count Unicode code points. */
 export const LIMITS = {
   emailLength: 254,
   displayNameLength: 60,
