@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from './AppText';
+import { GradientView } from './GradientView';
+import { Icon, type IconName } from './Icon';
+import { joinClassNames } from './joinClassNames';
+import { PressableBox, type PressableBoxProps } from './PressableBox';
+import { Spinner } from './Spinner';
+import type { ColorToken } from './theme/tokens';
+
+type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'text' | 'danger';
+
+const VARIANT_STYLES: Record<ButtonVariant, { color: ColorToken; backgroundClass?: string }> = {
+  primary: { color: 'on-accent' },
+  secondary: { color: 'foreground', backgroundClass: 'border border-border bg-surface' },
+  tinted: { color: 'accent-text', backgroundClass: 'bg-accent-tint' },
+  text: { color: 'accent-text' },
+  danger: { color: 'danger', backgroundClass: 'bg-danger-tint' },
+};
+
+interface ButtonProps extends Omit<PressableBoxProps, 'children' | 'onPress'> {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  /** 44 points high instead of 54, for a button in a row or a card. */
+  isCompact?: boolean;
+  /** Shows progress and ignores presses. */
+  isLoading?: boolean;
+  disabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  trailingIcon,
+  isCompact = variant === 'text',
+  isLoading = false,
+  disabled = false,
+  className,
+  ...pressableProps
+}: ButtonProps): ReactElement {
+  const { color, backgroundClass } = VARIANT_STYLES[variant];
+  return (
+    <PressableBox
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      isDimmed={disabled}
+      onPress={() => onPress()}
+      className={joinClassNames(
+        'flex-row items-center justify-center rounded-card',
+        isCompact ? 'gap-1.5 px-3.5 py-2' : 'gap-2 px-6 py-[15px]',
+        backgroundClass,
+        className
+      )}
+      {...pressableProps}>
+      {variant === 'primary' && <GradientView className="absolute inset-0 rounded-card" />}
+      {isLoading && <Spinner color={color} />}
+      {!isLoading && icon && <Icon name={icon} size={19} color={color} />}
+      <AppText
+        variant={isCompact ? 'body' : 'button'}
+        weight="semibold"
+        color={color}
+        className="shrink text-center">
+        {label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size={19} color={color} />}
+    </PressableBox>
+  );
+}

@@ -1,0 +1,62 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { InlineNotice } from './InlineNotice';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { ScreenScrollView } from './ScreenScrollView';
+
+interface FormScreenProps {
+  title: string;
+  onClose?: () => void;
+  closeIcon?: IconName;
+  headerRight?: ReactNode;
+  submitLabel: string;
+  onSubmit: () => void | Promise<void>;
+  isSubmitting?: boolean;
+  isSubmitDisabled?: boolean;
+  errorMessage?: string | null;
+  children: ReactNode;
+}
+
+/** A full-screen form whose submit button and error stay above the keyboard. */
+export function FormScreen({
+  title,
+  onClose,
+  closeIcon = 'close',
+  headerRight,
+  submitLabel,
+  onSubmit,
+  isSubmitting,
+  isSubmitDisabled,
+  errorMessage,
+  children,
+}: FormScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} onBack={onClose} backIcon={closeIcon} right={headerRight} />
+      <ScreenScrollView bottomOffset={footerHeight}>{children}</ScreenScrollView>
+      {/* The keyboard covers the bottom inset, so the footer rises by that much less. */}
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <View
+          className="gap-3 bg-background px-4 py-3"
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          {errorMessage ? <InlineNotice tone="error" message={errorMessage} /> : null}
+          <Button
+            label={submitLabel}
+            onPress={() => void onSubmit()}
+            isLoading={isSubmitting}
+            disabled={isSubmitDisabled}
+          />
+        </View>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
