@@ -1,0 +1,77 @@
+const TIMESTAMP = '((?:\\d{1,3}:)?\\d{1,2}:\\d{1,2})(?:[.,](\\d{1,3}))?';
+const TIMING_LINE_PATTERN = new RegExp(`^${TIMESTAMP} ?--> ?${TIMESTAMP}`);
+
+/** A cue number, or a Teams identifier such as `0f1e…/12-0`. */
+const GENERATED_IDENTIFIER_PATTERN = /^(?:\d+|[\da-f]{8}-[\w/-]+)$/i;
+const METADATA_BLOCK_PATTERN = /^(?:(?:WEBVTT|NOTE)(?: |$)|STYLE$|REGION$)/;
+
+export function isTimingLine(line = ''): boolean {
+  return TIMING_LINE_PATTERN.test(line);
+}
+
+interface NonBlankLine {
+  text: string;
+  startsBlock: boolean;
+  endsBlock: boolean;
+}
+
+/** Removes the WebVTT header, comments, styles and regions. */
+function removeMetadataBlocks(lines: NonBlankLine[]): NonBlankLine[] {
+  let isInMetadataBlock = false;
+  return lines.filter(({ text, startsBlock }, index) => {
+    if (isTimingLine(text) || isTimingLine(lines[index - 1]?.text)) {
+      isInMetadataBlock = false;
+    } else if (startsBlock) {
+      isInMetadataBlock = METADATA_BLOCK_PATTERN.test(text);
+    }
+    return !isInMetadataBlock;
+  });
+}
+
+/** The line before a timing line is either the cue's identifier or the previous cue's text. */
+function removeCueIdentifiers(lines: NonBlankLine[]): NonBlankLine[] {
+  const firstCueIndex = lines.findIndex(({ text }) => isTimingLine(text));
+  const hasIdentifiers = GENERATED_IDENTIFIER_PATTERN.test(lines[firstCueIndex - 1]?.text ?? '');
+
+  const isIdentifier = ({ text, startsBlock, endsBlock }: NonBlankLine, index: number): boolean => {
+    if (!isTimingLine(lines[index + 1]?.text) || isTimingLine(text)) return false;
+    if (startsBlock !== endsBlock) return startsBlock;
+    // The file has no blank lines, or one after every line, so only the text can decide.
+    return hasIdentifiers && GENERATED_IDENTIFIER_PATTERN.test(text);
+  };
+  return lines.filter((line, index) => !isIdentifier(line, index));
+}
+
+/** Returns the non-blank lines that are neither metadata nor cue identifiers. */
+export function getContentLines(lines: string[]): string[] {
+  const nonBlankLines = lines.flatMap((text, index) =>
+    text === '' ? [] : { text, startsBlock: !lines[index - 1], endsBlock: !lines[index + 1] }
+  );
+  return removeCueIdentifiers(removeMetadataBlocks(nonBlankLines)).map(({ text }) => text);
+}
+
+function formatTimestamp(clockTime = '', fraction = ''): string {
+  return `${clockTime},${fraction.padEnd(3, '0')}`;
+}
+
+/**
+ * Joins content lines, starting at a timing line, into the only form that the subtitle parser
+ * reads correctly: one blank line between cues, three-digit milliseconds and no empty cue.
+ */
+export function toStrictSrt(cueLines: string[]): string {
+  return cueLines
+    .flatMap((line, index) => {
+      const timing = TIMING_LINE_PATTERN.exec(line);
+      if (!timing) return [line];
+
+      const isEmptyCue = index === cueLines.length - 1 || isTimingLine(cueLines[index + 1]);
+      if (isEmptyCue) return [];
+
+      const [, start, startFraction, end, endFraction] = timing;
+      return [
+        '',
+        `${formatTimestamp(start, startFraction)} --> ${formatTimestamp(end, endFraction)}`,
+      ];
+    })
+    .join('\n');
+}
