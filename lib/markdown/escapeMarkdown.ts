@@ -1,0 +1,22 @@
+const INLINE_SYNTAX_PATTERN = /[\\`*_[\]<]|&(?=#?\w+;)/g;
+const BLOCK_MARKER_PATTERN = /^[#>+=~-]/;
+const ORDERED_LIST_MARKER_PATTERN = /^(\d+)([.)])(?=\s|$)/;
+
+function escapeLine(line: string): string {
+  return line
+    .trim()
+    .replace(INLINE_SYNTAX_PATTERN, '\\$&')
+    .replace(BLOCK_MARKER_PATTERN, '\\$&')
+    .replace(ORDERED_LIST_MARKER_PATTERN, '$1\\$2');
+}
+
+/**
+ * Returns CommonMark that renders as `text`, with each line trimmed. Characters that cannot start
+ * syntax at their position stay unescaped, so `3~5명` and `R&D` are unchanged.
+ */
+export function escapeMarkdown(text: string): string {
+  return text
+    .split(/\r\n?|\n/)
+    .map(escapeLine)
+    .join('\n');
+}
