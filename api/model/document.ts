@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { defineCallable, emptyResponseSchema } from './callable';
 import { dateSchema, idSchema } from './fields';
 import { templateSchema } from './template';
 
@@ -48,8 +49,16 @@ export const documentSchema = z.object({
   segmentCount: z.int().nullable().default(null),
   /** `false` for an imported transcript without times. */
   hasTimestamps: z.boolean().default(true),
+  /** Incremented in every transaction that changes a transcript page. */
+  transcriptRevision: z.int().default(0),
 });
 export type GroupDocument = z.infer<typeof documentSchema>;
 
 export const documentKeySchema = z.object({ groupId: idSchema, documentId: idSchema });
 export type DocumentKey = z.infer<typeof documentKeySchema>;
+
+export const deleteDocumentCallable = defineCallable(
+  'deleteDocument',
+  documentKeySchema,
+  emptyResponseSchema
+);

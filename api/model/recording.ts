@@ -35,6 +35,18 @@ export const recordingErrorSchema = z.enum([
 ]);
 export type RecordingError = z.infer<typeof recordingErrorSchema>;
 
+const RETRYABLE_RECORDING_ERRORS: RecordingError[] = [
+  'transcription-failed',
+  'minutes-failed',
+  'translation-failed',
+  'processing-stalled',
+];
+
+/** Returns whether `retryProcessing` accepts `error`. The other errors need another upload. */
+export function isRetryableRecordingError(error: RecordingError | null): boolean {
+  return error !== null && RETRYABLE_RECORDING_ERRORS.includes(error);
+}
+
 /** What the user chooses before recording or importing. */
 export const recordingOptionsSchema = z.object({
   template: templateSchema,

@@ -1,0 +1,53 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { recordingSchema } from '~/api/model/recording';
+
+import { listEntities } from '../common/entities';
+import { TASK_TIMEOUT_SEC } from './CloudTasksJobQueue';
+import {
+  enqueueCurrentJob,
+  failProcessing,
+  getJobReference,
+  getJobsCollection,
+  type Job,
+  type JobQueue,
+  jobSchema,
+  runJobTransaction,
+} from './jobs';
+import { startProcessing } from './startProcessing';
+
+/** Exceeds the task timeout plus the queue's longest backoff, so no attempt can still be running. */
+export const STALL_TIMEOUT_MS = (TASK_TIMEOUT_SEC + 300) * 1000;
+
+async function recoverJob(job: Job, cutoffDate: Date, queue: JobQueue): Promise<void> {
+  await runJobTransaction(job, (transaction, { status, updatedAt }) => {
+    if (updatedAt > cutoffDate) {
+      return;
+    }
+    if (status === 'running') {
+      failProcessing(job, 'processing-stalled', transaction);
+    } else {
+      transaction.update(getJobReference(job), { updatedAt: new Date() });
+    }
+  });
+  await enqueueCurrentJob(job, queue);
+}
+
+/**
+ * Fails each job that started and never finished. A job that has not started may be waiting behind
+ * other transcriptions, so it never fails: it is enqueued again in case its task was lost. A
+ * recording whose upload trigger was lost is started.
+ */
+export async function recoverStalledJobs(queue: JobQueue): Promise<void> {
+  const cutoffDate = new Date(Date.now() - STALL_TIMEOUT_MS);
+  const overdueQuery = getJobsCollection().where('updatedAt', '<=', cutoffDate);
+  for (const job of await listEntities(overdueQuery, jobSchema)) {
+    await recoverJob(job, cutoffDate, queue);
+  }
+
+  const recordings = getFirestore().collectionGroup('recordings');
+  const uploadedQuery = recordings.where('state', '==', 'uploaded');
+  for (const { groupId, id } of await listEntities(uploadedQuery, recordingSchema)) {
+    await startProcessing({ groupId, recordingId: id }, queue);
+  }
+}
