@@ -93,7 +93,10 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     },
     ios: {
       bundleIdentifier: APPLICATION_ID,
-      infoPlist: { CFBundleAllowMixedLocalizations: true },
+      infoPlist: {
+        CFBundleAllowMixedLocalizations: true,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: APPLICATION_ID,
