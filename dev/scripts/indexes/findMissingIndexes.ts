@@ -1,0 +1,38 @@
+import { isEqual, uniqWith } from 'es-toolkit';
+
+import type { Index, IndexConfig } from './indexSchemas';
+
+/** Returns `tasks: assigneeId, done`, for example. */
+export function getIndexKey({ collectionGroup, fields }: Index): string {
+  const fieldNames = fields.map(({ fieldPath, order }) =>
+    order === 'DESCENDING' ? `${fieldPath} desc` : fieldPath
+  );
+  return `${collectionGroup}: ${fieldNames.join(', ')}`;
+}
+
+function listDeclaredIndexes({ indexes, fieldOverrides }: IndexConfig): Index[] {
+  const singleFieldIndexes = fieldOverrides.flatMap((override) =>
+    override.indexes.map(({ queryScope, ...mode }) => ({
+      collectionGroup: override.collectionGroup,
+      queryScope,
+      fields: [{ fieldPath: override.fieldPath, ...mode }],
+    }))
+  );
+  return [...indexes, ...singleFieldIndexes];
+}
+
+/** `equalityOnlyKeys` holds the `getIndexKey` of each query that needs no composite index. */
+export function findMissingIndexes(
+  usedIndexes: Index[],
+  config: IndexConfig,
+  equalityOnlyKeys: string[]
+): Index[] {
+  const declaredIndexes = listDeclaredIndexes(config);
+  return uniqWith(usedIndexes, isEqual).filter((index) => {
+    const isDeclared = declaredIndexes.some((declaredIndex) => isEqual(declaredIndex, index));
+    // Automatic single-field indexes exist only in collection scope.
+    const usesAutomaticIndexes =
+      index.queryScope === 'COLLECTION' && equalityOnlyKeys.includes(getIndexKey(index));
+    return !isDeclared && !usesAutomaticIndexes;
+  });
+}
