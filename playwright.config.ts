@@ -1,11 +1,12 @@
 import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './tests/e2e/support/launchOptions';
+import type { ScreenshotOptions } from './tests/screenshots/support/fixtures';
 
 // Workers and browsers inherit it. An offset from UTC exposes code that confuses the two days.
 process.env.TZ = 'Asia/Seoul';
 
-export default defineConfig({
+export default defineConfig<ScreenshotOptions>({
   outputDir: 'out/test-results',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
@@ -20,6 +21,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
-    { name: 'screenshots', testDir: 'tests/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'ko', testDir: 'tests/screenshots', use: { language: 'ko' } },
+    { name: 'en', testDir: 'tests/screenshots', use: { language: 'en' } },
+    { name: 'small', testDir: 'tests/screenshots', use: { language: 'en', isSmallPhone: true } },
   ],
 });

@@ -6,6 +6,7 @@ import { getDevOrigin } from '~/dev/config';
 import { overrideOnlineStatus } from './network';
 
 const LOCALE_BY_LANGUAGE = { ko: 'ko-KR', en: 'en-US' };
+const GROUP_LIST_TITLE_PATTERN = /^(Groups|그룹)$/;
 const METRO_SOCKET_PATTERN = /\/(hot|message)\b/;
 
 export interface PhoneOptions {
@@ -30,6 +31,8 @@ export async function createPhonePage(
     viewport,
     hasTouch: true,
     isMobile: true,
+    // A closing sheet unmounts at once, so a locator cannot match its rows.
+    reducedMotion: 'reduce',
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await overrideOnlineStatus(context);
@@ -38,9 +41,14 @@ export async function createPhonePage(
   return context.newPage();
 }
 
-/** Loads the app, signed in as `userId`, or signed out when it is omitted. */
+/** Loads the app: on Group list as `userId`, or signed out when `userId` is omitted. */
 export async function launchApp(page: Page, userId?: string): Promise<void> {
-  await page.goto(userId ? `/?testLogin=${userId}` : '/');
+  if (userId === undefined) {
+    await page.goto('/');
+    return;
+  }
+  await page.goto(`/?testLogin=${userId}`);
+  await page.getByRole('heading', { name: GROUP_LIST_TITLE_PATTERN }).waitFor();
 }
 
 /** Kills and relaunches the app: memory is lost, and storage and the network state are kept. */
