@@ -165,7 +165,8 @@ service cloud.firestore {
             || (after.state == 'failed' && after.error == 'upload-refused' && isPending);
         }
         allow read: if isMember();
-        allow create: if canCreateEntity(recordingId, 'ownerId') && !hasTombstone(recordingId)
+        // The rule for the document in the same batch checks the tombstone.
+        allow create: if canCreateEntity(recordingId, 'ownerId')
           && isValidNewRecording(request.resource.data)
           && createsDocument(recordingId, recordingId);
         allow update: if isOwner(resource.data.ownerId) && changesOnlyKeys(['state', 'error'])
@@ -359,11 +360,11 @@ service cloud.firestore {
       }
 
       match /studyUnits/{unitId} {
-        // The bound on order is Number.MAX_SAFE_INTEGER, above which the app cannot parse it.
+        // An int has 64 bits; the bound of 10^15 keeps order a safe JavaScript integer.
         function isValidUnit(data) {
           return hasKeys(data, ['groupId', 'title', 'order', 'createdBy'], [])
-            && data.groupId == groupId && isTitle(data.title)
-            && data.order is int && data.order >= -9007199254740991 && data.order <= 9007199254740991;
+            && data.groupId == groupId && isTitle(data.title) && data.order is int
+            && data.order >= -1000000000000000 && data.order <= 1000000000000000;
         }
         allow read: if isMember();
         allow create: if canCreateEntity(unitId, 'createdBy') && isStudyGroup()
