@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import {
   NO_REPLY,
   parseFormData,
@@ -46,6 +48,14 @@ it('posts the audio to /asr as a file', async () => {
   expect(server.requests[0].url.pathname).toBe('/asr');
   expect(file.name).toBe('audio.m4a');
   expect(new Uint8Array(await file.arrayBuffer())).toEqual(AUDIO);
+});
+
+it('sends every byte of audio that spans several Blob parts', async () => {
+  const audio = randomBytes(2_500_000);
+
+  const file = (await captureForm({ audio })).get('file');
+
+  expect(audio.equals(Buffer.from(await file.arrayBuffer()))).toBe(true);
 });
 
 it('requests speaker separation', async () => {

@@ -1,5 +1,6 @@
 import { Blob } from 'node:buffer';
 
+import { range } from 'es-toolkit';
 import { FormData } from 'undici';
 import { z } from 'zod';
 
@@ -10,6 +11,7 @@ import { postToServer } from './http';
 import type { Transcriber, TranscriptionRequest } from './types';
 
 const DEFAULT_SPEAKER_LABEL = 'SPK0';
+const BLOB_PART_BYTES = 1024 * 1024;
 
 /** `start` and `end` are in seconds. */
 const segmentSchema = z.object({
@@ -33,6 +35,12 @@ function toSpeechSegments(segments: z.infer<typeof segmentSchema>[]): SpeechSegm
   });
 }
 
+/** Streaming a Blob copies one part at a time, so small parts keep the peak memory low. */
+function createAudioBlob(audio: Uint8Array): Blob {
+  const offsets = range(0, audio.length, BLOB_PART_BYTES);
+  return new Blob(offsets.map((offset) => audio.subarray(offset, offset + BLOB_PART_BYTES)));
+}
+
 /** The client of FunASR's `POST /asr`. */
 export class FunAsrTranscriber implements Transcriber {
   constructor(private readonly config: HttpServerConfig) {}
@@ -45,7 +53,7 @@ export class FunAsrTranscriber implements Transcriber {
     signal,
   }: TranscriptionRequest): Promise<SpeechSegment[]> {
     const form = new FormData();
-    form.set('file', new Blob([audio]), `audio.${audioFormat}`);
+    form.set('file', createAudioBlob(audio), `audio.${audioFormat}`);
     form.set('language', language);
     // `hotwords` is comma-separated and has no escape sequence.
     form.set('hotwords', vocabulary.map((term) => term.replace(/\s*,\s*/g, ' ')).join(','));
