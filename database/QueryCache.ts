@@ -5,7 +5,13 @@ import type { AppError } from '~/api/model/errors';
 import { toAppError } from '~/platform/toAppError';
 
 import type { QueryListener } from './createFirestoreListener';
-import { findGroupId, getQueryKey, type QueryDefinition, type QueryRow } from './query';
+import {
+  findGroupId,
+  getQueryKey,
+  type Identified,
+  type QueryDefinition,
+  type QueryRow,
+} from './query';
 import type { QueryStorage } from './QueryStorage';
 
 /** Results that stay in memory without a subscriber, so that a reopened screen renders at once. */
@@ -56,6 +62,14 @@ export class QueryCache {
         }
       });
     };
+  }
+
+  /** Reads from storage only, and starts no listener. */
+  async readStoredEntities<Entity extends Identified>(
+    definition: QueryDefinition<Entity>
+  ): Promise<Entity[]> {
+    const rows = (await this.storage.readRows(definition)) ?? [];
+    return rows.map(({ entity }) => entity as Entity);
   }
 
   /** Firestore ends a listener at its first error, so a retry needs a new one. */

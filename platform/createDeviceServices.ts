@@ -1,13 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { captureException } from '@sentry/react-native';
 import { getReactNativePersistence } from 'firebase/auth';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import { connectFirebase } from './connectFirebase';
 import { DeviceDateTimePicker } from './dateTimePicker/DeviceDateTimePicker';
 import { getFirebaseOptions } from './environment';
+import { deviceFileStore } from './files/deviceFileStore';
+import { deviceMicrophone } from './microphone/deviceMicrophone';
 import { deviceNetworkMonitor } from './network/deviceNetworkMonitor';
+import { deviceLocalNotifications } from './notifications/deviceLocalNotifications';
+import { deviceScreenLock } from './screenLock/deviceScreenLock';
 import type { AppServices } from './services';
+import { deviceSharing } from './sharing/deviceSharing';
 import { deviceCipher } from './storage/deviceCipher';
 import { deviceKeychain } from './storage/deviceKeychain';
 
@@ -17,10 +22,17 @@ export function createDeviceServices(): AppServices {
     keychain: deviceKeychain,
     cipher: deviceCipher,
     networkMonitor: deviceNetworkMonitor,
+    fileStore: deviceFileStore,
+    sharing: deviceSharing,
+    microphone: deviceMicrophone,
+    screenLock: deviceScreenLock,
+    localNotifications: deviceLocalNotifications,
     DateTimePicker: DeviceDateTimePicker,
     connectBackend: (authStorage) =>
       connectFirebase(getFirebaseOptions(), getReactNativePersistence(authStorage)),
     openSystemSettings: () => Linking.openSettings(),
+    setNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     reportError: captureException,
   };
 }
