@@ -20,5 +20,24 @@ export const common: typeof korean = {
   save: 'Save',
   you: 'You',
   formerMember: 'Former member',
+  dateField: {
+    date: '{{label}} date, {{text}}',
+    time: '{{label}} time, {{text}}',
+    clear: 'Clear {{label}}',
+  },
+  templates: {
+    minutes: 'Minutes',
+    lecture: 'Lecture',
+    brainstorm: 'Brainstorm',
+    interview: 'Interview',
+    blank: 'Blank',
+  },
+  languages: {
+    ko: '한국어',
+    en: 'English',
+    ja: '日本語',
+    zh: '中文',
+    auto: 'Detect automatically',
+  },
   needsNetwork: 'This needs an internet connection.',
 };

@@ -18,5 +18,18 @@ export const common = {
   save: '저장',
   you: '나',
   formerMember: '나간 멤버',
+  dateField: {
+    date: '{{label}} 날짜, {{text}}',
+    time: '{{label}} 시간, {{text}}',
+    clear: '{{label}} 지우기',
+  },
+  templates: {
+    minutes: '회의록',
+    lecture: '강의 노트',
+    brainstorm: '브레인스토밍',
+    interview: '인터뷰',
+    blank: '빈 문서',
+  },
+  languages: { ko: '한국어', en: 'English', ja: '日本語', zh: '中文', auto: '자동 감지' },
   needsNetwork: '인터넷에 연결되면 사용할 수 있어요.',
 };

@@ -1,0 +1,72 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '~/components/ui/AppText';
+import { CountBadge } from '~/components/ui/CountBadge';
+import { Icon } from '~/components/ui/Icon';
+import { PressableBox } from '~/components/ui/PressableBox';
+import { useUnreadCounts } from '~/hooks/useUnreadCounts';
+
+import type { GroupTabName, GroupTabProps } from './routes';
+
+const TAB_ICONS = {
+  Documents: 'document-text',
+  Record: 'mic',
+  Calendar: 'calendar',
+  Board: 'megaphone',
+  Chat: 'chatbubble-ellipses',
+} as const;
+
+export function GroupTabBar({
+  state,
+  navigation,
+  insets,
+  groupId,
+}: BottomTabBarProps & GroupTabProps): ReactElement {
+  const { t } = useTranslation();
+  const { board, chat } = useUnreadCounts(groupId);
+  const unreadCounts: Partial<Record<GroupTabName, number>> = { Board: board, Chat: chat };
+
+  return (
+    <View
+      role="tablist"
+      className="flex-row bg-toolbar px-1"
+      style={{ paddingBottom: insets.bottom }}>
+      {state.routes.map((route, index) => {
+        const name = route.name as GroupTabName;
+        const isSelected = index === state.index;
+        const label = t(`groups.tabs.${name}`);
+        const count = unreadCounts[name] ?? 0;
+        return (
+          <PressableBox
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            aria-label={count > 0 ? t('groups.withUnread', { label, count }) : label}
+            onPress={() => navigation.navigate(name)}
+            className="min-w-[18%] grow items-center gap-1 pb-2 pt-2.5">
+            <View>
+              <Icon
+                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+                size={26}
+                color={isSelected ? 'gradient' : 'muted'}
+              />
+              <View className="absolute -top-1.5 left-4 w-12 items-start">
+                <CountBadge count={count} />
+              </View>
+            </View>
+            <AppText
+              variant="label"
+              maxScale={1.1}
+              numberOfLines={1}
+              color={isSelected ? 'accent-text' : 'muted'}>
+              {label}
+            </AppText>
+          </PressableBox>
+        );
+      })}
+    </View>
+  );
+}
