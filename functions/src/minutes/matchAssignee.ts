@@ -23,7 +23,9 @@ export function matchAssignee(
 
   for (const stem of getSpokenNameStems(spokenName)) {
     const [match, secondMatch] = namedMembers.filter(({ names }) => names.has(stem));
-    if (match) return secondMatch ? null : match.userId;
+    if (match) {
+      return secondMatch ? null : match.userId;
+    }
   }
   return null;
 }

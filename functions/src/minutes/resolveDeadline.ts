@@ -1,10 +1,10 @@
-import { TZDate } from '@date-fns/tz';
 import { add, isValid } from 'date-fns';
 
 import type { DeadlineParts } from './deadlines/deadlineParts';
 import { getCandidateTimes } from './deadlines/getCandidateTimes';
 import { parseDeadlinePhrase } from './deadlines/parseDeadlinePhrase';
 import { resolveDay } from './deadlines/resolveDay';
+import { toCalendarDay, toInstant } from './deadlines/zonedTime';
 
 export interface DeadlineContext {
   meetingStartedAt: Date;
@@ -31,32 +31,19 @@ export function resolveDeadline(
   { meetingStartedAt, timeZone }: DeadlineContext
 ): Date | null {
   const parts = parseDeadlinePhrase(phrase);
-  const zonedStart = new TZDate(meetingStartedAt, timeZone);
-  if (!parts || !isValid(zonedStart)) return null;
+  const meetingDay = toCalendarDay(meetingStartedAt, timeZone);
+  if (!parts || !isValid(meetingDay)) {
+    return null;
+  }
   if (parts.duration?.hours || parts.duration?.minutes) {
     return resolveElapsedTime(parts, meetingStartedAt);
   }
 
-  const meetingDay = new Date(
-    zonedStart.getFullYear(),
-    zonedStart.getMonth(),
-    zonedStart.getDate()
-  );
   const dueDay = resolveDay(parts, meetingDay);
-  if (!dueDay) return null;
+  if (!dueDay) {
+    return null;
+  }
 
-  const dueAt = getCandidateTimes(parts)
-    .map(
-      ({ hour, minute }) =>
-        new TZDate(
-          dueDay.getFullYear(),
-          dueDay.getMonth(),
-          dueDay.getDate(),
-          hour,
-          minute,
-          timeZone
-        )
-    )
-    .find((candidate) => candidate > meetingStartedAt);
-  return dueAt ? new Date(dueAt.getTime()) : null;
+  const candidates = getCandidateTimes(parts).map((time) => toInstant(dueDay, time, timeZone));
+  return candidates.find((candidate) => candidate > meetingStartedAt) ?? null;
 }

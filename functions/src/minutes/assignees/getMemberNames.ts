@@ -17,8 +17,12 @@ const ROMANIZED_SURNAMES = new Set(
 const ANNOTATION_PATTERN = /\(.*?\)|\[.*?\]|[/|_].*/g;
 
 function getKoreanGivenNames(fullName: string): string[] {
-  if (!/^[가-힣]{2,5}$/.test(fullName)) return [];
-  if (fullName.length === 2 && !UNAMBIGUOUS_SURNAME_PATTERN.test(fullName)) return [];
+  if (!/^[가-힣]{2,5}$/.test(fullName)) {
+    return [];
+  }
+  if (fullName.length === 2 && !UNAMBIGUOUS_SURNAME_PATTERN.test(fullName)) {
+    return [];
+  }
 
   // 황보라 is either 황 + 보라 or 황보 + 라.
   return TWO_SYLLABLE_SURNAME_PATTERN.test(fullName)
@@ -27,7 +31,9 @@ function getKoreanGivenNames(fullName: string): string[] {
 }
 
 function getGivenNames([firstWord = '', ...otherWords]: string[]): string[] {
-  if (/^[가-힣]$/.test(firstWord)) return [otherWords.join('')];
+  if (/^[가-힣]$/.test(firstWord)) {
+    return [otherWords.join('')];
+  }
 
   const givenNames = [firstWord, ...[firstWord, ...otherWords].flatMap(getKoreanGivenNames)];
   const canBeSurname =

@@ -15,7 +15,7 @@ export type DayPeriod =
 export interface ClockTime {
   hour: number;
   minute: number;
-  /** `false` when `hour` may be either a.m. or p.m. */
+  /** `true` when the phrase gives a.m., p.m. or a leading zero, so `hour` needs no guess. */
   is24Hour: boolean;
 }
 

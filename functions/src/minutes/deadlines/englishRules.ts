@@ -63,7 +63,9 @@ function parseDuration(text: string): SpokenDuration {
   const duration: SpokenDuration = {};
   for (const [word, unit] of Object.entries(DURATION_UNITS)) {
     const count = new RegExp(`(\\d+|an?) ${word}`).exec(text)?.[1];
-    if (count) duration[unit] = count.startsWith('a') ? 1 : Number(count);
+    if (count) {
+      duration[unit] = count.startsWith('a') ? 1 : Number(count);
+    }
   }
   return duration;
 }
@@ -140,7 +142,10 @@ const DURATION_RULES: RuleDefinition[] = [
 
 const TIME_RULES: RuleDefinition[] = [
   defineClockRule(`(?<=${TIME_PREPOSITION} )${HOUR}`, 0),
-  defineClockRule(`${HOUR} oclock`, 0),
+  defineClockRule(
+    `${HOUR}(?: oclock|(?= tonight| at night| (?:in the|this) (?:morning|afternoon|evening)))`,
+    0
+  ),
   defineClockRule(`half past ${HOUR}`, 30),
   defineClockRule(`(?:a )?quarter past ${HOUR}`, 15),
   [
@@ -161,9 +166,11 @@ const TIME_RULES: RuleDefinition[] = [
 
 /** Prepositions and adverbs that leave the date unchanged. */
 const FILLER_RULES: RuleDefinition[] = [
-  ['by|before|until|till|on or before|on|at|in|within|over|during|for|of|the', {}],
+  // "Before next week" ends before the week that it names.
+  ['before(?! (?:the )?(?:\\w+ )?(?:week|month|quarter|year)\\b(?! end))', {}],
+  ['by|until|till|on or before|on|at|in|within|over|during|for|of|the', {}],
   ['due|deadline(?: is)?|not? later than|(?:very )?latest|(?:this )?(?:up)?coming', {}],
-  ['some ?time|around|about|sharp|ideally|hopefully|preferably|please', {}],
+  ['some ?time|around|about|sharp|ideally|hopefully|preferably|actually|please', {}],
 ];
 
 export const ENGLISH_RULES = [

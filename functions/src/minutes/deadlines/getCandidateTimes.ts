@@ -16,7 +16,7 @@ const EARLIEST_IMPLIED_HOUR = 8;
 const DAY_PERIODS: Record<DayPeriod, { minHour: number; maxHour: number; dueHours: number[] }> = {
   dawn: { minHour: 0, maxHour: 7, dueHours: [6] },
   earlyMorning: { minHour: 4, maxHour: 11, dueHours: [9] },
-  morning: { minHour: 1, maxHour: 12, dueHours: [12] },
+  morning: { minHour: 0, maxHour: 12, dueHours: [12] },
   noon: { minHour: 11, maxHour: 14, dueHours: [12] },
   afternoon: { minHour: 12, maxHour: 23, dueHours: [DEFAULT_DUE_HOUR] },
   evening: { minHour: 16, maxHour: 24, dueHours: [21, MIDNIGHT_HOUR] },
@@ -25,11 +25,16 @@ const DAY_PERIODS: Record<DayPeriod, { minHour: number; maxHour: number; dueHour
 };
 
 function getCandidateHours({ hour, is24Hour }: ClockTime, dayPeriod?: DayPeriod): number[] {
-  const hours = is24Hour ? [hour, hour + 24] : [hour % 12, (hour % 12) + 12, (hour % 12) + 24];
+  if (is24Hour && !dayPeriod) {
+    return [hour];
+  }
+
   const { minHour, maxHour } = dayPeriod
     ? DAY_PERIODS[dayPeriod]
-    : { minHour: is24Hour ? 0 : EARLIEST_IMPLIED_HOUR, maxHour: MIDNIGHT_HOUR };
-  return hours.filter((candidateHour) => candidateHour >= minHour && candidateHour <= maxHour);
+    : { minHour: EARLIEST_IMPLIED_HOUR, maxHour: MIDNIGHT_HOUR };
+  return [hour, hour + 12, hour + 24].filter(
+    (candidateHour) => candidateHour >= minHour && candidateHour <= maxHour
+  );
 }
 
 /** Midnight becomes 23:59, so that the deadline is displayed on the day that was named. */
@@ -45,7 +50,9 @@ export function getCandidateTimes({ clockTime, dayPeriod }: DeadlineParts): Time
   if (!clockTime) {
     return DAY_PERIODS[dayPeriod ?? 'endOfDay'].dueHours.map((hour) => createTimeOfDay(hour, 0));
   }
-  if (clockTime.minute > 59) return [];
+  if (clockTime.minute > 59) {
+    return [];
+  }
   return getCandidateHours(clockTime, dayPeriod).map((hour) =>
     createTimeOfDay(hour, clockTime.minute)
   );

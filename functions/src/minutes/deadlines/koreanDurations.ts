@@ -48,7 +48,9 @@ export function parseKoreanDuration(text: string): SpokenDuration {
   const duration: SpokenDuration = {};
   TERMS.forEach(({ unit }, termIndex) => {
     const count = counts[termIndex];
-    if (count) duration[unit] = DAY_COUNT_WORDS[count] ?? parseKoreanNumber(count);
+    if (count) {
+      duration[unit] = DAY_COUNT_WORDS[count] ?? parseKoreanNumber(count);
+    }
   });
   return duration;
 }

@@ -33,8 +33,12 @@ function parseSinoDigit(digit: string, emptyValue: number): number {
 
 /** Parses a match of `SINO_NUMBER` or `NATIVE_NUMBER`. An empty `numeral` is 0. */
 export function parseKoreanNumber(numeral: string): number {
-  if (/^\d+$/.test(numeral)) return Number(numeral);
-  if (!numeral.includes('십')) return NATIVE_NUMERALS[numeral] ?? parseSinoDigit(numeral, 0);
+  if (/^\d+$/.test(numeral)) {
+    return Number(numeral);
+  }
+  if (!numeral.includes('십')) {
+    return NATIVE_NUMERALS[numeral] ?? parseSinoDigit(numeral, 0);
+  }
 
   const [tensDigit = '', onesDigit = ''] = numeral.split('십');
   return parseSinoDigit(tensDigit, 1) * 10 + parseSinoDigit(onesDigit, 0);

@@ -20,7 +20,7 @@ function parseWeekday(initial: string): DeadlineParts {
 
 function parseClockTime(hourNumeral: string, minuteNumeral: string): DeadlineParts {
   const hour = parseKoreanNumber(hourNumeral);
-  const is24Hour = hour > 12 || hourNumeral.startsWith('0');
+  const is24Hour = hourNumeral.startsWith('0');
   return { clockTime: { hour, minute: parseKoreanNumber(minuteNumeral), is24Hour } };
 }
 
@@ -38,20 +38,25 @@ const DAY_RULES: RuleDefinition[] = [
   // Without a month, 3일 전 can mean "three days before".
   [`(${SINO_NUMBER})일(?!${WEEKDAY_SUFFIX}|전)`, (day) => ({ day: parseKoreanNumber(day) })],
   [`(?<=[월달])(${SINO_NUMBER})일(?=전)`, (day) => ({ day: parseKoreanNumber(day) })],
+  ['(\\d{1,2})\\.(\\d{1,2})', (month, day) => ({ month: Number(month), day: Number(day) })],
   ['월말|말일', { day: LAST_IN_MONTH }],
 ];
 
 const WEEK_RULES: RuleDefinition[] = [
   [`(${WEEKDAY_INITIAL})${WEEKDAY_SUFFIX}`, parseWeekday],
   [`\\((${WEEKDAY_INITIAL})\\)`, parseWeekday],
+  [`(?<=주)(${WEEKDAY_INITIAL})(?=까지|$)`, parseWeekday],
   [`${THIS}(?=${WEEKDAY_INITIAL}${WEEKDAY_SUFFIX})`, { includesMeetingDay: true }],
   [`${NEXT}(?=${WEEKDAY_INITIAL}${WEEKDAY_SUFFIX})`, { weekOffset: 1 }],
   [`${THIS}주|금주|^주중`, { weekOffset: 0 }],
   [`${NEXT}주|차주|내주`, { weekOffset: 1 }],
   [`다${NEXT}주|차차주`, { weekOffset: 2 }],
   ['주말|(?<=주)말', { weekday: 0, includesMeetingDay: true }],
-  ['(?:주말|(?<=주)말)(?=이?전)', { weekday: 5, includesMeetingDay: true }],
-  [`(${NATIVE_NUMBER})번?째주?`, (ordinal) => ({ weekOrdinal: parseKoreanNumber(ordinal) })],
+  ['(?:주말|(?<=주)말)이?전', { weekday: 5, includesMeetingDay: true }],
+  [
+    `(${NATIVE_NUMBER})(?:번?째주?|주차)`,
+    (ordinal) => ({ weekOrdinal: parseKoreanNumber(ordinal) }),
+  ],
   [`첫(?:주|(?=${WEEKDAY_INITIAL}${WEEKDAY_SUFFIX}))`, { weekOrdinal: 1 }],
   [`마지막(?:주|(?=${WEEKDAY_INITIAL}${WEEKDAY_SUFFIX}))`, { weekOrdinal: LAST_IN_MONTH }],
 ];
@@ -72,8 +77,12 @@ const MONTH_AND_YEAR_RULES: RuleDefinition[] = [
   ['올해?|금년', { yearOffset: 0 }],
   ['내년', { yearOffset: 1 }],
   ['(?:20)?(\\d\\d)년', (year) => ({ year: 2000 + Number(year) })],
+  ['(20\\d\\d)(?=\\.|$)', (year) => ({ year: Number(year) })],
   [`이천(${SINO_NUMBER})년`, (year) => ({ year: 2000 + parseKoreanNumber(year) })],
-  ['말|마지막날|안|이?내|중|(?<=[월달기해년])(?:까지|까진)', { isPeriodEnd: true }],
+  [
+    '말|마지막날|안(?=에|엔|으로|까지|$)|이?내|중|(?<=[월달기해년])(?:까지|까진)',
+    { isPeriodEnd: true },
+  ],
 ];
 
 const DURATION_RULES: RuleDefinition[] = [
@@ -87,6 +96,10 @@ const DURATION_RULES: RuleDefinition[] = [
     (text) => ({ duration: parseKoreanDuration(text), hasDurationOrigin: true }),
   ],
   [`(?:영업일|근무일|평일)(?:기준)?(?:으?로)?(${KOREAN_DURATION})${LATER}`, parseBusinessDuration],
+  [
+    `(${NATIVE_NUMBER})시간반${LATER}`,
+    (hours) => ({ duration: { hours: parseKoreanNumber(hours), minutes: 30 } }),
+  ],
   [`${NEXT}(?:영업|근무)일`, { duration: { businessDays: 1 } }],
 ];
 
@@ -108,7 +121,9 @@ const TIME_RULES: RuleDefinition[] = [
 const FILLER_RULES: RuleDefinition[] = [
   ['늦어도|적어도|최소한?|가능하면|되도록|가급적|일단|우선|그럼|꼭|반드시|무조건|이따가?', {}],
   ['(?:돌아|다가)?오는|마감|기한|데드라인', {}],
-  ['까지|까진|이?전(?=까지|까진|에|엔|으로|$)|에|엔|으?로|은|는|의|날|때|쯤|경|정도|정각', {}],
+  // 금요일 전날 and 다음 주 전 end before the day or the week that they name.
+  ['(?<!주)이?전(?=까지|까진|에|엔|으로|$)', {}],
+  ['까지|까진|에|엔|으?로|은|는|의|날|때|쯤|경|정도|정각', {}],
   ['이?요|예요|이에요|입니다|이?죠', {}],
   [
     '완료|제출|할게|하겠습니다|해주세요|합시다|하죠|드릴게|드리겠습니다|부탁(?:드립니다|드려|해)',

@@ -10,19 +10,24 @@ const chrono = new Chrono({ parsers: en.strict.parsers, refiners: [] });
 /** Reads only the components that the text states, which do not depend on a reference date. */
 function getStatedParts(result: ParsedResult): DeadlineParts | null {
   const { start, end, text } = result;
-  if (end || result.tags().has('result/relativeDate')) return null;
+  if (end || start.isCertain('timezoneOffset') || result.tags().has('result/relativeDate')) {
+    return null;
+  }
 
   const [year, month, day, hour, minute] = (
     ['year', 'month', 'day', 'hour', 'minute'] as const
   ).map((component) => (start.isCertain(component) ? start.get(component) : null));
 
-  if (month && day) return year ? { year, month, day } : { month, day };
-
+  const parts: DeadlineParts = month && day ? { month, day } : {};
+  if (year && day) {
+    parts.year = year;
+  }
   // chrono also reads "4.22" as a time, although it can be a date.
-  if (typeof hour !== 'number' || !/:|[ap]\.?m/.test(text)) return null;
-
-  const is24Hour = start.isCertain('meridiem') || text.startsWith('0');
-  return { clockTime: { hour, minute: minute ?? 0, is24Hour } };
+  if (typeof hour === 'number' && /:|[ap]\.?m/.test(text)) {
+    const is24Hour = start.isCertain('meridiem') || /0\d:/.test(text);
+    parts.clockTime = { hour, minute: minute ?? 0, is24Hour };
+  }
+  return Object.keys(parts).length > 0 ? parts : null;
 }
 
 /** The rule for dates and times in a written format: "feb 18", "2027-02-18", "9:30 am". */

@@ -9,6 +9,9 @@ import type { PhraseRule } from './phraseRule';
 /** Bounds the work on model output. A longer phrase is a sentence, which no rule set covers. */
 const MAX_PHRASE_LENGTH = 200;
 
+/** Hangul, or a date in the Korean written format "2027. 1. 22." */
+const KOREAN_PHRASE_PATTERN = /[가-힣]|^\d{4}\./;
+
 /** Consumes `phrase` from left to right by the longest match. The earlier rule wins a tie. */
 function applyRules(phrase: string, languageRules: PhraseRule[]): DeadlineParts | null {
   const rules = [...languageRules, matchWrittenDateTime];
@@ -18,7 +21,9 @@ function applyRules(phrase: string, languageRules: PhraseRule[]): DeadlineParts 
   while (startIndex < phrase.length) {
     const matches = compact(rules.map((rule) => rule(phrase, startIndex)));
     const longestMatch = maxBy(matches, (match) => match.length);
-    if (!longestMatch) return null;
+    if (!longestMatch) {
+      return null;
+    }
 
     partsList.push(longestMatch.parts);
     startIndex += longestMatch.length;
@@ -28,16 +33,19 @@ function applyRules(phrase: string, languageRules: PhraseRule[]): DeadlineParts 
 
 /** Returns `null` unless the rules cover every word of `phrase` and the words agree. */
 export function parseDeadlinePhrase(phrase: string): DeadlineParts | null {
-  if (phrase.length > MAX_PHRASE_LENGTH) return null;
+  if (phrase.length > MAX_PHRASE_LENGTH) {
+    return null;
+  }
 
   const plainPhrase = phrase
     .normalize('NFKC')
     .toLowerCase()
     .replace(/['"‘’“”]/g, '')
     .replace(/[\s,!?]+/g, ' ')
+    .replace(/~+$/, '')
     .trim();
 
-  return /[가-힣]/.test(plainPhrase)
+  return KOREAN_PHRASE_PATTERN.test(plainPhrase)
     ? applyRules(normalizeKoreanPhrase(plainPhrase), KOREAN_RULES)
     : applyRules(normalizeEnglishPhrase(plainPhrase), ENGLISH_RULES);
 }

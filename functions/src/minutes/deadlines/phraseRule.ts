@@ -20,7 +20,9 @@ export function createRule([pattern, meaning]: RuleDefinition): PhraseRule {
   return (phrase, startIndex) => {
     stickyPattern.lastIndex = startIndex;
     const match = stickyPattern.exec(phrase);
-    if (!match) return null;
+    if (!match) {
+      return null;
+    }
 
     const groups = match.slice(1).map((group: string | undefined) => group ?? '');
     const parts = typeof meaning === 'function' ? meaning(...groups) : meaning;

@@ -13,7 +13,6 @@ import {
   endOfQuarter,
   nextDay,
   setDay,
-  subYears,
 } from 'date-fns';
 import { range } from 'es-toolkit';
 
@@ -27,9 +26,6 @@ const FRIDAY = 5;
 
 /** Four years, so that the search reaches the next February 29. */
 const SEARCH_MONTH_COUNT = 49;
-
-/** A date without a year that passed this recently refers to the past, not to next year. */
-const RECENT_PAST_DAY_COUNT = 14;
 
 function getMonthParts(date: Date): DeadlineParts {
   return { year: date.getFullYear(), month: date.getMonth() + 1 };
@@ -57,12 +53,18 @@ function expandOffsets(parts: DeadlineParts, meetingDay: Date): DeadlineParts | 
   const { yearOffset, quarterOffset, monthOffset, dayOffset } = parts;
   const partsList = [parts];
 
-  if (yearOffset !== undefined) partsList.push({ year: meetingDay.getFullYear() + yearOffset });
+  if (yearOffset !== undefined) {
+    partsList.push({ year: meetingDay.getFullYear() + yearOffset });
+  }
   if (quarterOffset !== undefined) {
     partsList.push(getMonthParts(endOfQuarter(addQuarters(meetingDay, quarterOffset))));
   }
-  if (monthOffset !== undefined) partsList.push(getMonthParts(addMonths(meetingDay, monthOffset)));
-  if (dayOffset !== undefined) partsList.push(getDayParts(addDays(meetingDay, dayOffset)));
+  if (monthOffset !== undefined) {
+    partsList.push(getMonthParts(addMonths(meetingDay, monthOffset)));
+  }
+  if (dayOffset !== undefined) {
+    partsList.push(getDayParts(addDays(meetingDay, dayOffset)));
+  }
   if (parts.duration && !parts.hasDurationOrigin) {
     partsList.push(getDurationParts(parts, meetingDay));
   }
@@ -80,7 +82,9 @@ function findDayInMonths(
   meetingDay: Date,
   selectDay: (daysOfMonth: Date[]) => Date | undefined
 ): Date | null {
-  if (year !== undefined && month === undefined) return null;
+  if (year !== undefined && month === undefined) {
+    return null;
+  }
 
   const monthStarts =
     year === undefined
@@ -90,26 +94,34 @@ function findDayInMonths(
       : range(12).map((monthIndex) => new Date(year, monthIndex));
 
   for (const start of monthStarts) {
-    if (month !== undefined && start.getMonth() + 1 !== month) continue;
+    if (month !== undefined && start.getMonth() + 1 !== month) {
+      continue;
+    }
     const date = selectDay(eachDayOfInterval({ start, end: endOfMonth(start) }));
-    if (date && differenceInCalendarDays(date, meetingDay) >= 0) return date;
+    if (date && differenceInCalendarDays(date, meetingDay) >= 0) {
+      return date;
+    }
   }
   return null;
 }
 
 function resolveDayOfMonth(day: number, parts: DeadlineParts, meetingDay: Date): Date | null {
   const date = findDayInMonths(parts, meetingDay, (days) => selectByOrdinal(days, day));
-  if (!date || parts.year !== undefined) return date;
+  if (!date || parts.year !== undefined) {
+    return date;
+  }
 
-  const daysSinceLastOccurrence = differenceInCalendarDays(meetingDay, subYears(date, 1));
-  const isRecentPast =
-    daysSinceLastOccurrence > 0 && daysSinceLastOccurrence <= RECENT_PAST_DAY_COUNT;
-  return isRecentPast ? null : date;
+  // "January 12", said on January 13, refers to the past rather than to next year.
+  const isEarlierThisMonth =
+    date.getMonth() === meetingDay.getMonth() && date.getFullYear() > meetingDay.getFullYear();
+  return isEarlierThisMonth ? null : date;
 }
 
 /** A week without a weekday is its Friday, and belongs to the month of its Thursday (ISO 8601). */
 function resolveWeekOfMonth(ordinal: number, parts: DeadlineParts, meetingDay: Date): Date | null {
-  if (parts.month === undefined) return null;
+  if (parts.month === undefined) {
+    return null;
+  }
 
   return findDayInMonths(parts, meetingDay, (days) => {
     const candidates = days.filter((day) => day.getDay() === (parts.weekday ?? THURSDAY));
@@ -130,14 +142,22 @@ function resolveDayOfWeek(weekOffset: number, weekday: Day | undefined, meetingD
 function resolveNamedDay(parts: DeadlineParts, meetingDay: Date): Date | null {
   const { year, month, day, weekday, weekOrdinal, weekOffset } = parts;
 
-  if (day !== undefined) return resolveDayOfMonth(day, parts, meetingDay);
-  if (weekOrdinal !== undefined) return resolveWeekOfMonth(weekOrdinal, parts, meetingDay);
+  if (day !== undefined) {
+    return resolveDayOfMonth(day, parts, meetingDay);
+  }
+  if (weekOrdinal !== undefined) {
+    return resolveWeekOfMonth(weekOrdinal, parts, meetingDay);
+  }
   if (year !== undefined || month !== undefined) {
     // "By March" can mean its first day or its last.
-    if (!parts.isPeriodEnd) return null;
+    if (!parts.isPeriodEnd) {
+      return null;
+    }
     return findDayInMonths({ year, month: month ?? 12 }, meetingDay, (days) => days.at(-1));
   }
-  if (weekOffset !== undefined) return resolveDayOfWeek(weekOffset, weekday, meetingDay);
+  if (weekOffset !== undefined) {
+    return resolveDayOfWeek(weekOffset, weekday, meetingDay);
+  }
   if (weekday !== undefined) {
     const isMeetingDay = parts.includesMeetingDay && meetingDay.getDay() === weekday;
     return isMeetingDay ? meetingDay : nextDay(meetingDay, weekday);
@@ -159,9 +179,13 @@ function isConsistent(
 /** Returns the calendar day that `spokenParts` name, or `null` when they name no single day. */
 export function resolveDay(spokenParts: DeadlineParts, meetingDay: Date): Date | null {
   const parts = expandOffsets(spokenParts, meetingDay);
-  if (!parts) return null;
+  if (!parts) {
+    return null;
+  }
 
   const date = resolveNamedDay(parts, meetingDay);
-  if (!date || !isConsistent(date, parts, meetingDay)) return null;
+  if (!date || !isConsistent(date, parts, meetingDay)) {
+    return null;
+  }
   return parts.hasDurationOrigin ? addDuration(date, parts) : date;
 }
