@@ -1,5 +1,6 @@
-const TIMESTAMP = '((?:\\d{1,3}:)?\\d{1,2}:\\d{1,2})(?:[.,](\\d{1,3}))?';
-const TIMING_LINE_PATTERN = new RegExp(`^${TIMESTAMP} ?--> ?${TIMESTAMP}`);
+const TIMESTAMP = '((?:\\d{1,3}:)?\\d{1,2}:\\d{1,2})[.,](\\d{1,3})\\d*';
+const CUE_SETTING = ' (?:vertical|line|position|size|align|region|[XY][12]):\\S+';
+const TIMING_LINE_PATTERN = new RegExp(`^${TIMESTAMP} ?--> ?${TIMESTAMP}(?:${CUE_SETTING})*`);
 
 /** A cue number, or a Teams identifier such as `0f1e…/12-0`. */
 const GENERATED_IDENTIFIER_PATTERN = /^(?:\d+|[\da-f]{8}-[\w/-]+)$/i;
@@ -34,8 +35,12 @@ function removeCueIdentifiers(lines: NonBlankLine[]): NonBlankLine[] {
   const hasIdentifiers = GENERATED_IDENTIFIER_PATTERN.test(lines[firstCueIndex - 1]?.text ?? '');
 
   const isIdentifier = ({ text, startsBlock, endsBlock }: NonBlankLine, index: number): boolean => {
-    if (!isTimingLine(lines[index + 1]?.text) || isTimingLine(text)) return false;
-    if (startsBlock !== endsBlock) return startsBlock;
+    if (!isTimingLine(lines[index + 1]?.text) || isTimingLine(text)) {
+      return false;
+    }
+    if (startsBlock !== endsBlock) {
+      return startsBlock;
+    }
     // The file has no blank lines, or one after every line, so only the text can decide.
     return hasIdentifiers && GENERATED_IDENTIFIER_PATTERN.test(text);
   };
@@ -47,11 +52,30 @@ export function getContentLines(lines: string[]): string[] {
   const nonBlankLines = lines.flatMap((text, index) =>
     text === '' ? [] : { text, startsBlock: !lines[index - 1], endsBlock: !lines[index + 1] }
   );
-  return removeCueIdentifiers(removeMetadataBlocks(nonBlankLines)).map(({ text }) => text);
+  return removeMetadataBlocks(removeCueIdentifiers(nonBlankLines)).map(({ text }) => text);
 }
 
 function formatTimestamp(clockTime = '', fraction = ''): string {
   return `${clockTime},${fraction.padEnd(3, '0')}`;
+}
+
+function formatCueLine(line: string, nextLine: string | undefined): string[] {
+  const match = TIMING_LINE_PATTERN.exec(line);
+  if (!match) {
+    return [line];
+  }
+
+  const [timing, start, startFraction, end, endFraction] = match;
+  const timestamps = [formatTimestamp(start, startFraction), formatTimestamp(end, endFraction)];
+  const cueStartLines = ['', timestamps.join(' --> ')];
+
+  const trailingText = line.slice(timing.length);
+  if (trailingText !== '') {
+    return [...cueStartLines, trailingText];
+  }
+
+  const isEmptyCue = nextLine === undefined || isTimingLine(nextLine);
+  return isEmptyCue ? [] : cueStartLines;
 }
 
 /**
@@ -59,19 +83,5 @@ function formatTimestamp(clockTime = '', fraction = ''): string {
  * reads correctly: one blank line between cues, three-digit milliseconds and no empty cue.
  */
 export function toStrictSrt(cueLines: string[]): string {
-  return cueLines
-    .flatMap((line, index) => {
-      const timing = TIMING_LINE_PATTERN.exec(line);
-      if (!timing) return [line];
-
-      const isEmptyCue = index === cueLines.length - 1 || isTimingLine(cueLines[index + 1]);
-      if (isEmptyCue) return [];
-
-      const [, start, startFraction, end, endFraction] = timing;
-      return [
-        '',
-        `${formatTimestamp(start, startFraction)} --> ${formatTimestamp(end, endFraction)}`,
-      ];
-    })
-    .join('\n');
+  return cueLines.flatMap((line, index) => formatCueLine(line, cueLines[index + 1])).join('\n');
 }

@@ -31,7 +31,9 @@ function parseHeading(line: string, lineIndex: number): Heading | null {
 
 function parsePrefixedLine(line: string, lineIndex: number): TurnStart | null {
   const match = PREFIXED_LINE_PATTERN.exec(line);
-  if (!match) return null;
+  if (!match) {
+    return null;
+  }
 
   const [prefix, leadingTime, speakerLabel = '', trailingTime] = match;
   const startMs = parseClockTime(leadingTime ?? trailingTime ?? '');
@@ -69,10 +71,14 @@ function findHeadings(lines: string[]): Heading[] {
     const isLastLine = lineIndex === lines.length - 1;
     const startsTurn =
       knownNames.has(speakerLabel) || (!isLastLine && isChronological(previousMs, startMs, nextMs));
-    if (!startsTurn) return;
+    if (!startsTurn) {
+      return;
+    }
 
     headings.push(candidate);
-    if (isNameLike(speakerLabel)) knownNames.add(speakerLabel);
+    if (isNameLike(speakerLabel)) {
+      knownNames.add(speakerLabel);
+    }
   });
   return headings;
 }
@@ -81,8 +87,12 @@ function findHeadings(lines: string[]): Heading[] {
 function hasHeadingLayout(namedHeadings: Heading[], prefixedLines: TurnStart[]): boolean {
   const [firstHeading, secondHeading] = namedHeadings;
   const [firstPrefixedLine] = prefixedLines;
-  if (!firstPrefixedLine || namedHeadings.length > prefixedLines.length) return true;
-  if (!firstHeading || firstPrefixedLine.lineIndex < firstHeading.lineIndex) return false;
+  if (!firstPrefixedLine || namedHeadings.length > prefixedLines.length) {
+    return true;
+  }
+  if (!firstHeading || firstPrefixedLine.lineIndex < firstHeading.lineIndex) {
+    return false;
+  }
   return secondHeading !== undefined || prefixedLines.length === 1;
 }
 
@@ -91,10 +101,14 @@ export function findTurnStarts(lines: string[]): TurnStart[] {
   const headings = findHeadings(lines);
   const prefixedLines = findPrefixedLines(lines);
   const namedHeadings = headings.filter(({ speakerLabel }) => speakerLabel !== '');
-  if (hasHeadingLayout(namedHeadings, prefixedLines)) return headings;
+  if (hasHeadingLayout(namedHeadings, prefixedLines)) {
+    return headings;
+  }
 
   // Some exports put a time on a line of its own every few turns. A single such line is speech.
   const timeLines = headings.filter(({ speakerLabel }) => speakerLabel === '');
-  if (timeLines.length < 2) return prefixedLines;
+  if (timeLines.length < 2) {
+    return prefixedLines;
+  }
   return [...timeLines, ...prefixedLines].sort((left, right) => left.lineIndex - right.lineIndex);
 }

@@ -22,7 +22,9 @@ export function parsePlainText(allLines: string[]): SpeechSegment[] {
 
     startMs = turnStart.startMs ?? startMs;
     const endMs = Math.max(startMs, nextTurnStart?.startMs ?? 0);
-    if (text !== '') segments.push({ speakerLabel: turnStart.speakerLabel, startMs, endMs, text });
+    if (text !== '') {
+      segments.push({ speakerLabel: turnStart.speakerLabel, startMs, endMs, text });
+    }
   });
   return segments;
 }

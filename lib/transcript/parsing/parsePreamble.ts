@@ -3,8 +3,9 @@ import type { SpeechSegment } from '~/api/model/transcript';
 const MAX_HEADER_LINE_COUNT = 10;
 const MAX_HEADER_LINE_LENGTH = 120;
 
-/** A sentence ends in punctuation or, in Korean, in a polite verb ending. */
-const SENTENCE_END_PATTERN = /(?:\D[.?!。？！…]["”]?|니[다까]|[어아해세에예게네데고까나가]요|죠)$/;
+/** Sentence punctuation, or a polite Korean verb ending. "Dr." and "1." end no sentence. */
+const SENTENCE_END_PATTERN =
+  /[?!。？！…]|(?:[가-힣]|[a-z]{5})\.(?!\w)|(?:\D\.|니[다까]|[어아해세에예게네데고까나가]요|죠)$/;
 
 /** Otter writes the value of these header fields on the following line. */
 const OTTER_FIELD_NAMES = ['SUMMARY KEYWORDS', 'SPEAKERS'];

@@ -6,8 +6,8 @@ import type { SpeechSegment } from '~/api/model/transcript';
 
 import { getContentLines, isTimingLine, toStrictSrt } from './cueLines';
 import { findPrefixedLines } from './findTurnStarts';
-import { parsePreamble } from './parsePreamble';
 import { normalizeText } from './normalizeText';
+import { parsePreamble } from './parsePreamble';
 
 const VOICE_TAG_PATTERN = /<v(?:\.[^\s<>]*)? ([^<>]*)>/;
 
@@ -55,7 +55,9 @@ function createSegments(spans: VoiceSpan[]): SpeechSegment[] {
     const prefixedLine = prefixedLinesByIndex.get(index);
     const previousSegment = segments.at(-1);
     if (previousSegment && !prefixedLine && cueLines[index - 1]?.span === span) {
-      if (text !== '') previousSegment.text += ` ${text}`;
+      if (text !== '') {
+        previousSegment.text += ` ${text}`;
+      }
       return;
     }
     segments.push({

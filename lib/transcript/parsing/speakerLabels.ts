@@ -51,7 +51,9 @@ export function isNameLike(label: string): boolean {
  */
 export function selectSpeakerLabels(labels: string[]): Set<string> {
   const labelCounts = new Map<string, number>();
-  for (const label of labels) labelCounts.set(label, (labelCounts.get(label) ?? 0) + 1);
+  for (const label of labels) {
+    labelCounts.set(label, (labelCounts.get(label) ?? 0) + 1);
+  }
 
   const speakerEntries = [...labelCounts].filter(
     ([label, count]) =>
