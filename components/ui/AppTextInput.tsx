@@ -1,10 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
-import { FONT_FAMILIES, getTextScaling } from './theme/typography';
+import { FONT_FAMILIES, getTextScaling, TEXT_VARIANTS } from './theme/typography';
 import { useTheme } from './theme/useTheme';
-
-const FONT_SIZE = 16;
 
 /** Omits `maxLength`, which breaks Hangul composition on iOS. Validate the length instead. */
 export interface AppTextInputProps extends Omit<TextInputProps, 'maxLength'> {
@@ -18,7 +16,7 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
   const textStyle: TextStyle = {
     color: colors.foreground,
     fontFamily: FONT_FAMILIES.pretendard.regular,
-    fontSize: FONT_SIZE * scale,
+    fontSize: TEXT_VARIANTS.body.fontSize * scale,
     includeFontPadding: false,
     textAlignVertical: inputProps.multiline ? 'top' : 'center',
     outlineStyle: 'solid',

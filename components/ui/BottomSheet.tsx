@@ -17,7 +17,7 @@ interface BottomSheetProps {
   title?: string;
   /** The user asked to close the sheet. The parent sets `isVisible` to false. */
   onClose: () => void;
-  /** The native modal is on screen, so an input in it can take focus. */
+  /** The sheet is on screen, so focusing an input in it opens the keyboard. */
   onShown?: () => void;
   /** The native modal is gone, so a picker, a share sheet or a modal screen can be presented. */
   onDismissed?: () => void;
@@ -64,13 +64,12 @@ export function BottomSheet({
       navigationBarTranslucent
       aria-label={title ?? t('common.more')}
       visible={isModalVisible}
-      onShow={onShown}
       onDismiss={finishDismissal}
       onRequestClose={() => onClose()}>
       <ParentSheetContext value={sheetId}>
         <GestureHandlerRootView>
           <ThemeRoot>
-            <SheetPanel isOpen={isVisible} onClose={onClose} header={header}>
+            <SheetPanel isOpen={isVisible} onClose={onClose} onShown={onShown} header={header}>
               <FrozenContent isFrozen={!isVisible}>
                 <ScrollView
                   alwaysBounceVertical={false}

@@ -10,13 +10,21 @@ import type { ColorToken } from './theme/tokens';
 
 type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'text' | 'danger';
 
-const VARIANT_STYLES: Record<ButtonVariant, { color: ColorToken; backgroundClass?: string }> = {
-  primary: { color: 'on-accent' },
+interface ButtonStyle {
+  color: ColorToken;
+  backgroundClass?: string;
+  hasGradient?: boolean;
+}
+
+const VARIANT_STYLES: Record<ButtonVariant, ButtonStyle> = {
+  primary: { color: 'on-accent', hasGradient: true },
   secondary: { color: 'foreground', backgroundClass: 'border border-border bg-surface' },
   tinted: { color: 'accent-text', backgroundClass: 'bg-accent-tint' },
   text: { color: 'accent-text' },
   danger: { color: 'danger', backgroundClass: 'bg-danger-tint' },
 };
+
+const DISABLED_STYLE: ButtonStyle = { color: 'muted', backgroundClass: 'bg-surface-raised' };
 
 interface ButtonProps extends Omit<PressableBoxProps, 'children' | 'onPress'> {
   label: string;
@@ -43,13 +51,15 @@ export function Button({
   className,
   ...pressableProps
 }: ButtonProps): ReactElement {
-  const { color, backgroundClass } = VARIANT_STYLES[variant];
+  // Dimming the gradient would make its dark label unreadable, so it turns grey instead.
+  const isGrey = disabled && variant === 'primary';
+  const { color, backgroundClass, hasGradient } = isGrey ? DISABLED_STYLE : VARIANT_STYLES[variant];
   return (
     <PressableBox
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      isDimmed={disabled}
+      isDimmed={disabled && !isGrey}
       onPress={() => onPress()}
       className={joinClassNames(
         'flex-row items-center justify-center rounded-card',
@@ -58,7 +68,7 @@ export function Button({
         className
       )}
       {...pressableProps}>
-      {variant === 'primary' && <GradientView className="absolute inset-0 rounded-card" />}
+      {hasGradient && <GradientView className="absolute inset-0 rounded-card" />}
       {isLoading && <Spinner color={color} />}
       {!isLoading && icon && <Icon name={icon} size={19} color={color} />}
       <AppText

@@ -84,6 +84,7 @@ export function CodeInput({
         onChangeText={handleChangeText}
         renderCell={renderCell}
         rootStyle={{ gap: 6 }}
+        textInputStyle={{ color: 'transparent' }}
         {...keyboardProps}
         {...inputProps}
       />

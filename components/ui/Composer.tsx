@@ -38,7 +38,7 @@ export function Composer({
   // The last change event can arrive in the same batch as the send, before `value` updates.
   const latestTextRef = useRef(value);
   const [isEndingComposition, setIsEndingComposition] = useState(false);
-  const isActive = isSending || (value.trim() !== '' && !disabledReason);
+  const canSend = value.trim() !== '' && !disabledReason;
 
   useLayoutEffect(() => {
     latestTextRef.current = value;
@@ -89,9 +89,8 @@ export function Composer({
             icon="arrow-up"
             label={t('ui.send')}
             size={44}
-            variant={isActive ? 'primary' : 'secondary'}
             isLoading={isSending}
-            disabled={!isActive}
+            disabled={!canSend}
             onPress={handleSendPress}
           />
         </View>

@@ -11,21 +11,20 @@ interface ListRowProps extends ListRowContentProps {
   /** A second control, such as a `Checkbox`, beside the pressable area. */
   control?: ReactNode;
   onPress?: () => void;
-  disabled?: boolean;
   'aria-label'?: string;
 }
 
 export function ListRow({
   onPress,
-  trailing = onPress && <Icon name="chevron-forward" size={18} color="muted" />,
-  control,
   disabled,
+  trailing = onPress && !disabled && <Icon name="chevron-forward" size={18} color="muted" />,
+  control,
   'aria-label': accessibleName,
   ...contentProps
 }: ListRowProps): ReactElement {
   const content = (
     <>
-      <ListRowContent {...contentProps} />
+      <ListRowContent disabled={disabled} {...contentProps} />
       {trailing}
     </>
   );
@@ -36,6 +35,7 @@ export function ListRow({
         <PressableBox
           aria-label={accessibleName}
           disabled={disabled}
+          isDimmed={false}
           onPress={() => onPress()}
           className="flex-1 flex-row items-center gap-2">
           {content}

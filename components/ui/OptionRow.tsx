@@ -9,7 +9,6 @@ interface OptionRowProps extends ListRowContentProps {
   onPress: () => void;
   /** `checkbox` where several options can be selected. */
   role?: 'radio' | 'checkbox';
-  disabled?: boolean;
 }
 
 export function OptionRow({
@@ -24,9 +23,10 @@ export function OptionRow({
       role={role}
       aria-checked={isSelected}
       disabled={disabled}
+      isDimmed={false}
       onPress={() => onPress()}
       className="flex-row items-center gap-2">
-      <ListRowContent {...contentProps} />
+      <ListRowContent disabled={disabled} {...contentProps} />
       {isSelected && <Icon name="checkmark" size={20} color="accent-text" />}
     </PressableBox>
   );

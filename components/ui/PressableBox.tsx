@@ -25,7 +25,8 @@ export function PressableBox({
       disabled={disabled}
       className={joinClassNames(
         'min-h-11 min-w-11',
-        isDimmed ? 'opacity-40' : 'active:opacity-60',
+        isDimmed && 'opacity-40',
+        !disabled && 'active:opacity-60',
         className
       )}
       {...rowActionProps}

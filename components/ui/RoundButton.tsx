@@ -30,14 +30,15 @@ export function RoundButton({
   style,
   ...pressableProps
 }: RoundButtonProps): ReactElement {
-  const isPrimary = variant === 'primary';
-  const color = isPrimary ? 'on-accent' : 'foreground';
+  const isPrimary = variant === 'primary' && !disabled;
+  const secondaryColor = disabled ? 'muted' : 'foreground';
+  const color = isPrimary ? 'on-accent' : secondaryColor;
   return (
     <PressableBox
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      isDimmed={disabled}
+      isDimmed={false}
       onPress={() => onPress()}
       className={joinClassNames(
         'items-center justify-center rounded-full',

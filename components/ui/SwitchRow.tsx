@@ -13,7 +13,6 @@ const THUMB_TRAVEL = 20;
 interface SwitchRowProps extends Omit<ListRowContentProps, 'value'> {
   value: boolean;
   onValueChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 /** The whole row is the switch: one touch target, and one stop for a screen reader. */
@@ -35,13 +34,15 @@ export function SwitchRow({
       role="switch"
       aria-checked={value}
       disabled={disabled}
+      isDimmed={false}
       onPress={toggleValue}
       className="flex-row items-center gap-3">
-      <ListRowContent {...contentProps} />
+      <ListRowContent disabled={disabled} {...contentProps} />
       <View
         className={joinClassNames(
           'w-12 items-start rounded-full p-[3px]',
-          value ? 'bg-accent' : 'bg-track'
+          value ? 'bg-accent' : 'bg-track',
+          disabled && 'opacity-40'
         )}>
         <MotionView
           animate={{ translateX: value ? THUMB_TRAVEL : 0 }}

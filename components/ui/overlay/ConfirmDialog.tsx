@@ -39,14 +39,15 @@ export function ConfirmDialog({
           <View className="w-full max-w-sm shrink self-center rounded-3xl bg-background">
             <ScrollView
               alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-2 p-5 pt-6">
+              contentContainerClassName="gap-2 px-5 pb-1 pt-6">
               <AppText role="heading" variant="header" weight="semibold" className="text-center">
                 {title}
               </AppText>
-              <AppText color="muted" className="mb-3 text-center">
+              <AppText color="muted" className="text-center">
                 {message}
               </AppText>
+            </ScrollView>
+            <View className="gap-2 px-5 pb-5 pt-4">
               <Button
                 variant={isDestructive ? 'danger' : 'primary'}
                 label={confirmLabel}
@@ -57,7 +58,7 @@ export function ConfirmDialog({
                 label={cancelLabel ?? t('common.cancel')}
                 onPress={onCancel}
               />
-            </ScrollView>
+            </View>
           </View>
         </MotionView>
       </View>

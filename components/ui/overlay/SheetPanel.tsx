@@ -1,8 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -12,17 +12,26 @@ import { Backdrop } from './Backdrop';
 const CLOSE_DRAG_DISTANCE = 80;
 const CLOSE_DRAG_VELOCITY = 800;
 const MIN_BACKDROP_HEIGHT = 24;
+/** Android fires a modal's `onShow` before its window has focus, and then opens no keyboard. */
+const SHOWN_DELAY_MS = 200;
 
 interface SheetPanelProps {
   isOpen: boolean;
   onClose: () => void;
+  onShown?: () => void;
   /** Dragging it down calls `onClose`. */
   header: ReactNode;
   children: ReactNode;
 }
 
 /** The backdrop and the sliding panel of a sheet, clear of the keyboard and the safe areas. */
-export function SheetPanel({ isOpen, onClose, header, children }: SheetPanelProps): ReactElement {
+export function SheetPanel({
+  isOpen,
+  onClose,
+  onShown,
+  header,
+  children,
+}: SheetPanelProps): ReactElement {
   const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   // Negative while the keyboard is open.
@@ -35,6 +44,15 @@ export function SheetPanel({ isOpen, onClose, header, children }: SheetPanelProp
   useEffect(() => {
     openProgress.set(withTiming(isOpen ? 1 : 0, { duration }));
   }, [isOpen, duration, openProgress]);
+
+  const handleShown = useEffectEvent(() => onShown?.());
+  useEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    const timer = setTimeout(() => handleShown(), SHOWN_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(8)

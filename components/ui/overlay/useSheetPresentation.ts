@@ -1,5 +1,5 @@
 import { useContext, useEffect, useEffectEvent, useId, useState } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { useMotionDurationMs } from '../theme/useMotionDurationMs';
 import { enqueueSheet, ParentSheetContext, usePresentedSheetId } from './sheetQueue';
@@ -41,7 +41,11 @@ export function useSheetPresentation(
   const handleDismissTimeout = useEffectEvent(finishDismissal);
 
   useEffect(() => {
-    return isQueued ? enqueueSheet({ sheetId, parentSheetId }) : undefined;
+    if (!isQueued) {
+      return undefined;
+    }
+    Keyboard.dismiss();
+    return enqueueSheet({ sheetId, parentSheetId });
   }, [isQueued, sheetId, parentSheetId]);
 
   useEffect(() => {

@@ -1,6 +1,6 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { FontSource } from 'expo-font';
 import pretendardMedium from 'pretendard/dist/public/static/Pretendard-Medium.otf';
 import pretendardRegular from 'pretendard/dist/public/static/Pretendard-Regular.otf';
