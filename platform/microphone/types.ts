@@ -1,3 +1,5 @@
+export const CAPTURE_BITS_PER_SEC = 32_000;
+
 /** The level that a native recorder reports when it receives no signal. */
 export const SILENCE_LEVEL_DB = -160;
 
