@@ -3,6 +3,7 @@ import { captureException } from '@sentry/react-native';
 import { getReactNativePersistence } from 'firebase/auth';
 import { Appearance, Linking } from 'react-native';
 
+import { deviceAudioOutput } from './audioOutput/deviceAudioOutput';
 import { connectFirebase } from './connectFirebase';
 import { DeviceDateTimePicker } from './dateTimePicker/DeviceDateTimePicker';
 import { getFirebaseOptions } from './environment';
@@ -27,6 +28,7 @@ export function createDeviceServices(): AppServices {
     microphone: deviceMicrophone,
     screenLock: deviceScreenLock,
     localNotifications: deviceLocalNotifications,
+    audioOutput: deviceAudioOutput,
     DateTimePicker: DeviceDateTimePicker,
     connectBackend: (authStorage) =>
       connectFirebase(getFirebaseOptions(), getReactNativePersistence(authStorage)),

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { AudioOutput } from './audioOutput/types';
 import type { Backend } from './backend';
 import type { DateTimePickerProps } from './dateTimePicker/types';
 import type { FileStore } from './files/types';
@@ -21,6 +22,7 @@ export interface AppServices {
   microphone: Microphone;
   screenLock: ScreenLock;
   localNotifications: LocalNotifications;
+  audioOutput: AudioOutput;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   connectBackend: (authStorage: AuthStorage) => Backend;
   openSystemSettings: () => Promise<void>;

@@ -51,6 +51,7 @@ export const RATE_LIMITS = {
   retryProcessing: { maxCount: 20, windowMs: HOUR_MS },
   importTranscript: { maxCount: 30, windowMs: HOUR_MS },
   translateCaption: { maxCount: 12, windowMs: MINUTE_MS },
+  correctSegment: { maxCount: 200, windowMs: 10 * MINUTE_MS },
   search: { maxCount: 120, windowMs: MINUTE_MS },
   ask: { maxCount: 60, windowMs: HOUR_MS },
 } as const satisfies Record<string, RateLimit>;
