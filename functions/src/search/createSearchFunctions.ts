@@ -1,6 +1,60 @@
-import type { ServiceClients } from '../clients/types';
-import type { FunctionExports } from '../common/types';
+import { getFunctions } from 'firebase-admin/functions';
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { onTaskDispatched, type TaskQueueOptions } from 'firebase-functions/tasks';
 
-export function createSearchFunctions(_clients: ServiceClients): FunctionExports {
-  return {};
+import { ASK_REQUEST_TIMEOUT_MS, askQuestionCallable } from '~/api/model/ask';
+import { FUNCTIONS_REGION } from '~/api/model/callable';
+import { type DocumentKey, documentKeySchema } from '~/api/model/document';
+import { searchDocumentsCallable } from '~/api/model/search';
+
+import type { ServiceClients } from '../clients/types';
+import { createCallable } from '../common/createCallable';
+import type { FunctionExports } from '../common/types';
+import { TASK_TIMEOUT_SEC } from '../processing/CloudTasksJobQueue';
+import { askQuestion } from './askQuestion';
+import { indexDocument } from './indexDocument';
+import { getIndexRevision } from './indexRevision';
+import { resumePendingIndexes } from './resumePendingIndexes';
+import { searchDocuments } from './searchDocuments';
+
+/** `resumePendingIndexes` continues after the last attempt. */
+const INDEX_QUEUE_OPTIONS: TaskQueueOptions = {
+  timeoutSeconds: TASK_TIMEOUT_SEC,
+  memory: '1GiB',
+  retryConfig: { maxAttempts: 3, minBackoffSeconds: 10 },
+  rateLimits: { maxConcurrentDispatches: 6 },
+};
+
+async function enqueueIndexTask(documentKey: DocumentKey): Promise<void> {
+  await getFunctions()
+    .taskQueue(`locations/${FUNCTIONS_REGION}/functions/indexDocument`)
+    .enqueue(documentKey, { dispatchDeadlineSeconds: TASK_TIMEOUT_SEC });
+}
+
+export function createSearchFunctions(clients: ServiceClients): FunctionExports {
+  return {
+    searchDocuments: createCallable(searchDocumentsCallable, searchDocuments, { memory: '1GiB' }),
+    askQuestion: createCallable(
+      askQuestionCallable,
+      (data, userId) => askQuestion(data, userId, clients),
+      { timeoutSeconds: ASK_REQUEST_TIMEOUT_MS / 1000 }
+    ),
+
+    startIndexing: onDocumentWritten(
+      { document: 'groups/{groupId}/documents/{documentId}', retry: true },
+      async ({ data, params }) => {
+        if (data?.after.exists && getIndexRevision(data.before) !== getIndexRevision(data.after)) {
+          await enqueueIndexTask(params);
+        }
+      }
+    ),
+    indexDocument: onTaskDispatched<unknown>(INDEX_QUEUE_OPTIONS, (request) =>
+      indexDocument(documentKeySchema.parse(request.data), clients)
+    ),
+    resumePendingIndexes: onSchedule(
+      { schedule: 'every 10 minutes', timeoutSeconds: 540, memory: '512MiB' },
+      () => resumePendingIndexes(clients)
+    ),
+  };
 }

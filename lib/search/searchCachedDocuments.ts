@@ -1,0 +1,38 @@
+import type { GroupDocument } from '~/api/model/document';
+import type { SearchLine, SearchResult } from '~/api/model/search';
+
+import { createSearchResult } from './createSearchResult';
+import { includesAllWords } from './findMatches';
+import { normalizeText, splitWords } from './normalizeText';
+import { getDocumentLines, joinSearchText } from './searchLines';
+
+interface SearchableContent {
+  lines: SearchLine[];
+  normalizedText: string;
+}
+
+/** The query cache keeps the identity of an unchanged document, so each is parsed once. */
+const contentByDocument = new WeakMap<GroupDocument, SearchableContent>();
+
+function getSearchableContent(document: GroupDocument): SearchableContent {
+  let content = contentByDocument.get(document);
+  if (!content) {
+    const lines = getDocumentLines(document);
+    content = { lines, normalizedText: normalizeText(joinSearchText(document, lines)) };
+    contentByDocument.set(document, content);
+  }
+  return content;
+}
+
+/** Returns the first `maxResultCount` of `documents` whose title, body and keywords match. */
+export function searchCachedDocuments(
+  documents: GroupDocument[],
+  query: string,
+  maxResultCount: number
+): SearchResult[] {
+  const words = splitWords(query);
+  return documents
+    .filter((document) => includesAllWords(getSearchableContent(document).normalizedText, words))
+    .slice(0, maxResultCount)
+    .map((document) => createSearchResult(document, getSearchableContent(document).lines, query));
+}
