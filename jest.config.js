@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGE_PATTERNS = [
   '@shopify/flash-list',
   'moti',
   'nativewind',
+  'pretendard',
   'react-error-boundary',
   'standard-navigation',
   'mdast-',
