@@ -52,6 +52,7 @@ export class Outbox {
   readonly store = createStore<{ entries: OutboxEntry[] }>(() => ({ entries: [] }));
   private readonly runSerially = createSerialQueue();
   private readonly runFlushSerially = createSerialQueue();
+  private readonly deferralTimers = new Map<string, ReturnType<typeof setTimeout>>();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = INITIAL_RETRY_DELAY_MS;
   private isStopped = false;
@@ -69,19 +70,29 @@ export class Outbox {
     mutation: MutationDefinition<Payload>,
     payload: Payload
   ): Promise<void> {
-    if (!this.findMutation(mutation.name)) {
-      throw new Error(`mutation=${mutation.name} is not registered, so it could not be restored`);
-    }
-    await this.runSerially(() =>
-      this.saveEntry({
-        id: this.options.generateId(),
-        sequenceNumber: (this.getEntries().at(-1)?.sequenceNumber ?? 0) + 1,
-        mutation,
-        payload: mutation.payloadSchema.parse(payload),
-        errorCode: null,
-      })
-    );
+    await this.addEntry(this.options.generateId(), mutation, payload);
     void this.flushEntries();
+  }
+
+  /**
+   * Stores the write at once, and sends it after `delayMs` or a restart. Resolves to the entry's
+   * id, with which `discardEntries` cancels the write until then.
+   */
+  async enqueueDeferredMutation<Payload>(
+    mutation: MutationDefinition<Payload>,
+    payload: Payload,
+    delayMs: number
+  ): Promise<string> {
+    const entryId = this.options.generateId();
+    this.deferralTimers.set(
+      entryId,
+      setTimeout(() => {
+        this.deferralTimers.delete(entryId);
+        void this.flushEntries();
+      }, delayMs)
+    );
+    await this.addEntry(entryId, mutation, payload);
+    return entryId;
   }
 
   /** Sends a refused entry again at its position in the queue, optionally with a new payload. */
@@ -116,6 +127,26 @@ export class Outbox {
   stopSending(): void {
     this.isStopped = true;
     clearTimeout(this.retryTimer);
+    this.deferralTimers.forEach((timer) => clearTimeout(timer));
+  }
+
+  private async addEntry<Payload>(
+    entryId: string,
+    mutation: MutationDefinition<Payload>,
+    payload: Payload
+  ): Promise<void> {
+    if (!this.findMutation(mutation.name)) {
+      throw new Error(`mutation=${mutation.name} is not registered, so it could not be restored`);
+    }
+    await this.runSerially(() =>
+      this.saveEntry({
+        id: entryId,
+        sequenceNumber: (this.getEntries().at(-1)?.sequenceNumber ?? 0) + 1,
+        mutation,
+        payload: mutation.payloadSchema.parse(payload),
+        errorCode: null,
+      })
+    );
   }
 
   private findNextEntry(): OutboxEntry | undefined {
@@ -125,7 +156,7 @@ export class Outbox {
     const blockedKeys = new Set<string>();
     for (const entry of this.getEntries()) {
       const orderingKey = entry.mutation.getOrderingKey(entry.payload);
-      if (entry.errorCode) {
+      if (entry.errorCode || this.deferralTimers.has(entry.id)) {
         blockedKeys.add(orderingKey);
       } else if (!blockedKeys.has(orderingKey)) {
         return entry;

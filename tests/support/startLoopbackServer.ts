@@ -71,7 +71,10 @@ export async function stopLoopbackServers(): Promise<void> {
   }
 }
 
-export function parseFormData({ headers, body }: LoopbackRequest): Promise<FormData> {
+export function parseFormData({
+  headers,
+  body,
+}: LoopbackRequest): ReturnType<Response['formData']> {
   const contentType = headers['content-type'] ?? '';
   return new Response(new Uint8Array(body), {
     headers: { 'content-type': contentType },

@@ -3,8 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { OverlayControls, ToastOptions } from './types';
 
-const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 7000;
+const SHORT_TOAST_DURATION_MS = 3000;
+export const LONG_TOAST_DURATION_MS = 7000;
 
 interface ToastState extends Pick<OverlayControls, 'showToast'> {
   toast: ToastOptions | null;
@@ -28,7 +28,7 @@ export function useToastState(): ToastState {
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
     const durationMs =
-      toast.action || toast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+      toast.action || toast.tone === 'error' ? LONG_TOAST_DURATION_MS : SHORT_TOAST_DURATION_MS;
     const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
   }, [toast]);

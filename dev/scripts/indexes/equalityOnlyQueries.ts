@@ -3,4 +3,4 @@
  * Firestore serves them from its automatic indexes, but the emulator reports them exactly as it
  * reports a query that needs a composite index.
  */
-export const EQUALITY_ONLY_QUERIES: string[] = [];
+export const EQUALITY_ONLY_QUERIES: string[] = ['tasks: done, ownerId'];
