@@ -1,3 +1,97 @@
 import type { documentDetail as korean } from '../ko/documentDetail';
 
-export const documentDetail: typeof korean = {};
+export const documentDetail: typeof korean = {
+  untitled: 'Untitled recording',
+  duration: {
+    seconds: '{{seconds}} sec',
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} hr',
+    hoursAndMinutes: '{{hours}} hr {{minutes}} min',
+  },
+  tabs: {
+    minutes: 'Minutes',
+    notes: 'Notes',
+    transcript: 'Transcript',
+  },
+  actions: {
+    history: 'History',
+    share: 'Share',
+  },
+  delete: {
+    action: 'Delete document',
+    title: 'Delete this document?',
+    recordedMessage:
+      "Its audio, transcript and all versions are deleted for everyone. Its tasks stay. This can't be undone.",
+    typedMessage:
+      "The document and all its versions are deleted for everyone. This can't be undone.",
+    localMessage:
+      "This recording hasn't been uploaded, so this phone has the only copy. This can't be undone.",
+    notAllowed: 'Only its owner or a group admin can delete it.',
+    done: 'Document deleted',
+  },
+  body: {
+    emptySection: 'Nothing noted',
+    keywords: 'Keywords',
+    checked: 'Done',
+    unchecked: 'Not done',
+  },
+  sections: {
+    summary: 'Summary',
+    actionItems: 'Action items',
+    sources: 'Referenced sources',
+  },
+  noSpeech: {
+    title: 'No speech found',
+    description: 'The audio is kept. You can listen to it and write the notes yourself.',
+    action: 'Write notes',
+  },
+  speakers: {
+    listLabel: 'Speakers: {{names}}',
+    chipLabel: '{{name}}, {{percentage}}% of the talk, edit speaker',
+    talkShare: 'Share of the talk',
+    rename: 'Rename',
+    nameLabel: 'Speaker name',
+    linkTitle: 'Link to a member',
+    linkHint: 'Unassigned tasks that this speaker took on go to the member you choose.',
+    link: 'Link speaker',
+    unlink: 'Remove link',
+  },
+  transcript: {
+    translation: 'Show translation',
+    playHint: 'Plays from this line',
+    lineActions: 'Copy or correct this line',
+    copy: 'Copy line',
+    correctText: 'Correct text',
+    textLabel: 'What was said',
+    textHint: "Everyone in the group sees the correction. The minutes don't change.",
+    changeSpeaker: 'Change speaker',
+    newSpeaker: 'New speaker',
+    follow: 'Back to playing line',
+  },
+  find: {
+    open: 'Find in transcript',
+    placeholder: 'Find',
+    close: 'Close find',
+    previous: 'Previous match',
+    next: 'Next match',
+    position: '{{matchNumber}} of {{matchCount}}',
+    noMatch: 'No line contains “{{query}}”',
+  },
+  player: {
+    play: 'Play',
+    pause: 'Pause',
+    skipBack: 'Rewind {{seconds}} seconds',
+    skipForward: 'Forward {{seconds}} seconds',
+    position: 'Audio position',
+    positionValue: '{{position}} of {{duration}}',
+    speed: 'Speed',
+    speedLabel: 'Speed {{rate}}×',
+    bookmarks: 'Bookmarks',
+    bookmarkTitle: 'Bookmark {{bookmarkNumber}}',
+    noBookmarks: 'No bookmarks. Tap Bookmark while recording, and those moments are listed here.',
+    loading: 'Loading…',
+    offline: 'Connect to the internet to listen.',
+    recording: "Audio can't play while you're recording.",
+    failed: "Couldn't play the audio. Tap Play to try again.",
+  },
+};

@@ -1,0 +1,67 @@
+import type { Nodes } from 'mdast';
+
+import { parseMarkdown } from './parseMarkdown';
+
+const INLINE_SYNTAX_PATTERN = /[\\`*_[<]|&#?\w+;/;
+const SAFE_URL_PATTERN = /^(?:https?:\/\/|mailto:)/i;
+/** Matches a code span, or an asterisk between digits with the first digit captured. */
+const MULTIPLICATION_PATTERN = /`[^`]*`|(\d)\*(?=\d)/g;
+
+export interface InlineSpan {
+  text: string;
+  isBold?: boolean;
+  isItalic?: boolean;
+  isCode?: boolean;
+  /** Always an `http`, `https` or `mailto` URL. */
+  url?: string;
+}
+
+function createSpans(node: Nodes, source: string, style: Omit<InlineSpan, 'text'>): InlineSpan[] {
+  const { start, end } = node.position ?? {};
+  const literalSpans = [{ ...style, text: source.slice(start?.offset, end?.offset) }];
+
+  function createChildSpans(addedStyle: Omit<InlineSpan, 'text'>): InlineSpan[] {
+    return 'children' in node
+      ? node.children.flatMap((child) => createSpans(child, source, { ...style, ...addedStyle }))
+      : literalSpans;
+  }
+
+  switch (node.type) {
+    case 'text':
+      return [{ ...style, text: node.value }];
+    case 'inlineCode':
+      return [{ ...style, text: node.value, isCode: true }];
+    case 'strong':
+      return createChildSpans({ isBold: true });
+    case 'emphasis':
+      return createChildSpans({ isItalic: true });
+    case 'link':
+      // `[예산](안)` has the syntax of a link, but no URL.
+      return SAFE_URL_PATTERN.test(node.url) && node.children.length > 0
+        ? createChildSpans({ url: node.url })
+        : literalSpans;
+    default:
+      return createChildSpans({});
+  }
+}
+
+/** CommonMark reads the asterisks of `3*4=12, 5*6=30` as emphasis. */
+function escapeMultiplications(markdown: string): string {
+  return markdown.replace(MULTIPLICATION_PATTERN, (match, digit?: string) =>
+    digit ? `${digit}\\*` : match
+  );
+}
+
+/** Parses the inline syntax of one line. Only a line that has such syntax reaches the parser. */
+export function parseInline(markdown: string): InlineSpan[] {
+  if (!INLINE_SYNTAX_PATTERN.test(markdown)) {
+    return markdown === '' ? [] : [{ text: markdown }];
+  }
+  // As the content of a heading, `markdown` cannot start another block.
+  const source = `# ${escapeMultiplications(markdown)} #`;
+  return createSpans(parseMarkdown(source), source, {});
+}
+
+export function joinSpanTexts(spans: InlineSpan[]): string {
+  return spans.map(({ text }) => text).join('');
+}
