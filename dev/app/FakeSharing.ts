@@ -1,4 +1,4 @@
-import { sanitizeFileName } from '~/platform/sharing/sanitizeFileName';
+import { sanitizeFileName } from '~/lib/files/sanitizeFileName';
 import type { SharedFile, Sharing } from '~/platform/sharing/types';
 
 /** Downloads what a phone would hand to the share sheet. Text arrives as `shared.txt`. */

@@ -5,7 +5,7 @@ export const record: typeof korean = {
   start: 'Start recording',
   returnToRecorder: 'Return to the recording',
   consentHint: 'Let everyone know you are recording.',
-  runningHint: 'A recording is running. Tap to return to it.',
+  runningHint: 'A recording is running. These options apply to the next one.',
   importLink: 'Import audio or a transcript',
   options: {
     template: 'Template',

@@ -3,7 +3,7 @@ export const record = {
   start: '녹음 시작',
   returnToRecorder: '녹음 화면으로 돌아가기',
   consentHint: '녹음하기 전에 참석자에게 알려 주세요.',
-  runningHint: '지금 녹음 중이에요. 누르면 녹음 화면으로 돌아가요.',
+  runningHint: '지금 녹음 중이에요. 바꾼 설정은 다음 녹음부터 적용돼요.',
   importLink: '오디오나 녹취록 가져오기',
   options: {
     template: '템플릿',

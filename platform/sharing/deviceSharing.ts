@@ -2,7 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import { sanitizeFileName } from './sanitizeFileName';
+import { sanitizeFileName } from '~/lib/files/sanitizeFileName';
+
 import type { Sharing } from './types';
 
 /** Returns the directory of shared files, after deleting its content. */

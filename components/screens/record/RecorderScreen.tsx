@@ -58,7 +58,7 @@ function RecorderContent({ status, options }: RecorderContentProps): ReactElemen
         />
       </View>
       {hasCaptions && <LiveCaptions language={language} translateTo={translateTo} />}
-      {!hasCaptions && translateTo !== null && (
+      {!hasCaptions && translateTo !== null && isCapturing && (
         <InlineNotice
           tone="info"
           message={t(isOnline ? 'record.captions.unavailable' : 'record.captions.offline')}
