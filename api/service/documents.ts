@@ -1,6 +1,7 @@
 import type { DocumentFilter } from '~/api/model/classification';
 import { documentSchema, type GroupDocument } from '~/api/model/document';
 import { getCollectionPath, getEntityPath } from '~/api/model/paths';
+import { type Task, taskSchema } from '~/api/model/task';
 import type { QueryDefinition, QueryFilter } from '~/database/query';
 
 /** Newest meeting first. */
@@ -31,4 +32,12 @@ export function getDocumentQuery(
   documentId: string
 ): QueryDefinition<GroupDocument> {
   return { documentPath: getEntityPath(groupId, 'documents', documentId), schema: documentSchema };
+}
+
+export function getTasksCreatedSinceQuery(groupId: string, startAt: Date): QueryDefinition<Task> {
+  return {
+    collectionPath: getCollectionPath(groupId, 'tasks'),
+    filters: [['createdAt', '>=', startAt]],
+    schema: taskSchema,
+  };
 }

@@ -1,3 +1,51 @@
 import type { classification as korean } from '../ko/classification';
 
-export const classification: typeof korean = {};
+export const classification: typeof korean = {
+  title: 'Projects and tags',
+  manage: 'Manage projects and tags',
+  addedByAdmins: 'A group admin can add new projects and tags.',
+  readOnly: 'Only a group admin can change these.',
+  renameLabel: 'Rename {{name}}',
+  deleteLabel: 'Delete {{name}}',
+  project: {
+    title: 'Projects',
+    description: 'Keep related documents together. Members pick one before they record.',
+    empty: 'No projects yet',
+    add: 'Add project',
+    rename: 'Rename project',
+    nameLabel: 'Project name',
+    placeholder: 'e.g. Spring launch',
+    deleteTitle: 'Delete the project “{{name}}”?',
+    deleteMessage: "Its documents stay, without a project. This can't be undone.",
+  },
+  tag: {
+    title: 'Tags',
+    description: 'New minutes get a tag automatically when one of their keywords matches it.',
+    empty: 'No tags yet',
+    add: 'Add tag',
+    rename: 'Rename tag',
+    nameLabel: 'Tag name',
+    placeholder: 'e.g. budget',
+    deleteTitle: 'Delete the tag “{{name}}”?',
+    deleteMessage: "It is removed from every document. This can't be undone.",
+  },
+  vocabulary: {
+    title: 'Vocabulary',
+    description:
+      'Product names and jargon help speech recognition. Member and project names are already included.',
+    empty: 'No words yet',
+    add: 'Add words',
+    label: 'Words',
+    placeholder: 'e.g. retention, OKR',
+    hint: 'Separate several with commas.',
+    removed: 'Deleted “{{term}}”',
+    undo: 'Undo',
+  },
+  document: {
+    title: 'Project and tags',
+    noProject: 'No project',
+    projectLabel: '{{name}}, change project',
+    addTags: 'Add tags',
+    editTags: 'Edit tags',
+  },
+};

@@ -1,1 +1,55 @@
-export const documents = {};
+export const documents = {
+  searchPlaceholder: '문서와 대화 내용 검색',
+  ask: '질문',
+  filter: {
+    project: '프로젝트',
+    date: '기간',
+    tag: '태그',
+    allProjects: '모든 프로젝트',
+    allTags: '모든 태그',
+    remove: '{{label}} 필터 해제',
+    presets: {
+      today: '오늘',
+      thisWeek: '이번 주',
+      thisMonth: '이번 달',
+      lastMonth: '지난달',
+      thisYear: '올해',
+    },
+    custom: {
+      title: '직접 선택',
+      firstDay: '시작',
+      lastDay: '끝',
+      label: '{{firstDay}} ~ {{lastDay}}',
+      apply: '적용',
+    },
+  },
+  periods: {
+    today: '오늘',
+    yesterday: '어제',
+    thisWeek: '이번 주',
+    lastWeek: '지난주',
+  },
+  speakerCount_one: '화자 {{count}}명',
+  speakerCount_other: '화자 {{count}}명',
+  taskTally: '할 일 {{taskCount}}개 중 {{doneCount}}개 완료',
+  olderNeedNetwork: '더 오래된 문서는 인터넷에 연결되면 볼 수 있어요.',
+  add: {
+    title: '새 문서',
+    record: '회의 녹음하기',
+    recordDescription: '이야기만 하면 회의록이 만들어져요',
+    template: '템플릿으로 시작하기',
+    templateDescription: '녹음 없이 직접 작성해요',
+    import: '파일 가져오기',
+    importDescription: '다른 앱의 녹음 파일이나 녹취록',
+    chooseTemplate: '템플릿 선택',
+  },
+  empty: {
+    title: '아직 문서가 없어요',
+    description: '첫 회의를 녹음하면 회의록이 여기에 모여요.',
+  },
+  noMatch: {
+    title: '조건에 맞는 문서가 없어요',
+    description: '선택한 필터: {{filters}}',
+    clear: '필터 모두 해제',
+  },
+};

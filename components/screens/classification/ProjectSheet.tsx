@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OptionSheet } from '~/components/ui/OptionSheet';
+import { getCategoryColor } from '~/components/ui/theme/tokens';
+import { useProjects } from '~/hooks/useClassification';
+
+import { ManagementLink } from './ManagementLink';
+
+interface ProjectSheetProps {
+  groupId: string;
+  isVisible: boolean;
+  value: string | null;
+  /** The label of the `null` option. */
+  nullLabel: string;
+  onSelect: (projectId: string | null) => void;
+  onClose: () => void;
+}
+
+export function ProjectSheet({
+  groupId,
+  nullLabel,
+  ...sheetProps
+}: ProjectSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: projects = [] } = useProjects(groupId);
+
+  return (
+    <OptionSheet
+      title={t('documents.filter.project')}
+      options={[
+        { value: null, label: nullLabel },
+        ...projects.map(({ id, name }) => ({
+          value: id,
+          label: name,
+          dotColor: getCategoryColor(id),
+        })),
+      ]}
+      footer={<ManagementLink groupId={groupId} onCloseSheet={sheetProps.onClose} />}
+      {...sheetProps}
+    />
+  );
+}
