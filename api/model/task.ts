@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { dateSchema, idSchema } from './fields';
+import { defineCallable, emptyResponseSchema } from './callable';
+import { dateSchema, idSchema, titleSchema } from './fields';
 
 /** `groups/{groupId}/tasks/{id}`. The owner updates `title`, `dueAt`, `remindAt` and `done`. */
 export const taskSchema = z.object({
@@ -27,3 +28,39 @@ export const taskSchema = z.object({
   assigneeSpeakerLabel: z.string().nullable().default(null),
 });
 export type Task = z.infer<typeof taskSchema>;
+
+export const taskChangesSchema = taskSchema
+  .pick({ dueAt: true, remindAt: true, done: true })
+  .extend({ title: titleSchema })
+  .partial();
+export type TaskChanges = z.infer<typeof taskChangesSchema>;
+
+/** For input only: a stored or queued `remindAt` can be in the past. */
+export const reminderInputSchema = z
+  .date()
+  .refine((remindAt) => remindAt > new Date(), { params: { messageKey: 'tasks.reminder.inPast' } })
+  .nullable();
+
+export const taskInputSchema = z.object({
+  title: titleSchema,
+  assigneeId: idSchema.nullable(),
+  dueAt: z.date().nullable(),
+  remindAt: reminderInputSchema,
+});
+export type TaskInput = z.infer<typeof taskInputSchema>;
+
+export const taskKeySchema = z.object({ groupId: idSchema, taskId: idSchema });
+export type TaskKey = z.infer<typeof taskKeySchema>;
+
+export const assignTaskCallable = defineCallable(
+  'assignTask',
+  taskKeySchema.extend({
+    /** `null` unassigns the task. */
+    assigneeId: idSchema.nullable(),
+    /** The assignee that the caller saw. The call fails when the task has another one by now. */
+    expectedAssigneeId: idSchema.nullable(),
+    /** Also sets `done`. Requires `assigneeId` to be the caller. */
+    shouldComplete: z.boolean().default(false),
+  }),
+  emptyResponseSchema
+);

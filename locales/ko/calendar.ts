@@ -1,1 +1,50 @@
-export const calendar = {};
+export const calendar = {
+  views: {
+    month: '월간',
+    agenda: '목록',
+  },
+  days: {
+    yesterday: '어제',
+    today: '오늘',
+    tomorrow: '내일',
+  },
+  previousMonth: '이전 달',
+  nextMonth: '다음 달',
+  eventCount_one: '일정 {{count}}개',
+  eventCount_other: '일정 {{count}}개',
+  deadlineCount_one: '마감 {{count}}개',
+  deadlineCount_other: '마감 {{count}}개',
+  deadlineAt: '{{time}} 마감',
+  add: '일정 추가',
+  record: '녹음',
+  recordEvent: '{{title}} 녹음',
+  emptyDay: '이날은 일정이 없어요.',
+  addOnDay: '이날 일정 만들기',
+  emptyAgenda: {
+    title: '다가오는 일정이 없어요',
+    description: '그룹의 일정과 할 일 기한이 여기에 모여요.',
+  },
+  form: {
+    newHeader: '새 일정',
+    editHeader: '일정 수정',
+    title: '제목',
+    titlePlaceholder: '예: 주간 회의',
+    start: '시작',
+    end: '종료',
+    note: '메모',
+    notePlaceholder: '장소, 안건, 준비물 (선택)',
+    endBeforeStart: '종료 시간은 시작 시간보다 빠를 수 없어요.',
+  },
+  detail: {
+    header: '일정',
+    createdBy: '만든 사람',
+    record: '이 일정 녹음하기',
+    delete: '일정 삭제',
+    deleteTitle: '일정을 삭제할까요?',
+    deleteMessage: '‘{{title}}’ 일정이 모든 멤버의 캘린더에서 사라져요.',
+  },
+  status: {
+    ongoing: '진행 중',
+    ended: '지난 일정',
+  },
+};

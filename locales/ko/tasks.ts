@@ -1,1 +1,80 @@
-export const tasks = {};
+export const tasks = {
+  title: '할 일',
+  allGroupsTitle: '내 할 일',
+  actionItems: '할 일',
+  add: '할 일 추가',
+  scopes: {
+    mine: '내 할 일',
+    group: '그룹 전체',
+  },
+  sections: {
+    overdue: '기한 지남',
+    today: '오늘',
+    thisWeek: '이번 주',
+    later: '나중에',
+    noDeadline: '기한 없음',
+    done: '완료',
+  },
+  empty: {
+    mine: {
+      title: '맡은 할 일이 없어요',
+      description: '회의에서 맡은 일이 여기에 모여요.',
+    },
+    group: {
+      title: '아직 할 일이 없어요',
+      description: '회의를 녹음하면 할 일을 찾아 정리해 드려요.',
+    },
+    showGroup: '그룹 할 일 보기',
+  },
+  chooseGroup: '어느 그룹에 추가할까요?',
+  assignee: {
+    label: '담당자',
+    none: '담당자 없음',
+    self: '{{name}} (나)',
+    take: '내가 맡기',
+    taken: '내가 맡아서 완료했어요',
+    needsNetwork: '할 일을 맡거나 담당자를 바꾸려면 인터넷 연결이 필요해요.',
+    clearsReminder: '다른 사람에게 넘기면 미리 알림은 지워져요.',
+  },
+  deadline: {
+    label: '기한',
+    add: '기한 추가',
+  },
+  reminder: {
+    label: '미리 알림',
+    add: '미리 알림 추가',
+    at: '미리 알림 {{time}}',
+    inPast: '이미 지난 시간이에요. 앞으로의 시간을 골라 주세요.',
+    denied: '알림이 꺼져 있어서 미리 알림이 울리지 않아요. 설정에서 알림을 허용해 주세요.',
+  },
+  source: {
+    title: '이 할 일이 나온 곳',
+    document: '원본 문서',
+    open: '원본 열기: {{title}}',
+    quote: '“{{text}}”',
+  },
+  form: {
+    header: '새 할 일',
+    title: '할 일',
+    titlePlaceholder: '무엇을 해야 하나요?',
+    created: '할 일을 추가했어요',
+    view: '보기',
+  },
+  detail: {
+    header: '할 일',
+    rename: '이름 바꾸기',
+    delete: '할 일 삭제',
+    readOnly: '{{name}} 님의 할 일이에요. 담당자만 수정하거나 완료할 수 있어요.',
+  },
+  deleted: '할 일을 삭제했어요',
+  undo: '되돌리기',
+  summary: {
+    morning: '{{name}} 님, 좋은 아침이에요',
+    afternoon: '{{name}} 님, 좋은 오후예요',
+    evening: '{{name}} 님, 오늘도 수고했어요',
+    dueThisWeek: '이번 주 마감',
+    overdue: '기한 지남',
+    nextEvent: '다음 일정',
+    hint: '모든 그룹의 내 할 일을 열어요',
+  },
+};
