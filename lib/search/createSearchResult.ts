@@ -9,12 +9,21 @@ import { normalizeText, splitWords } from './normalizeText';
 const MAX_PREFIX_LENGTH = 30;
 const MAX_EXCERPT_LENGTH = 160;
 
+/** The lines of a cached document are scored again at every keystroke. */
+const normalizedTextByLine = new WeakMap<SearchLine, string>();
+
+function getNormalizedText(line: SearchLine): string {
+  const normalizedText = normalizedTextByLine.get(line) ?? normalizeText(line.text);
+  normalizedTextByLine.set(line, normalizedText);
+  return normalizedText;
+}
+
 /** Returns the line with most words of `query`, or the first body line when no line has any. */
 function selectBestLine(lines: SearchLine[], title: string, query: string): SearchLine | undefined {
   const words = splitWords(query);
   const normalizedTitle = normalizeText(title);
   const scoredLines = lines.map((line) => {
-    const normalizedText = normalizeText(line.text);
+    const normalizedText = getNormalizedText(line);
     const matchedWords = words.filter((word) => normalizedText.includes(word));
     // A result also shows its title, so a word that the title lacks is worth more.
     return { line, score: sumBy(matchedWords, (word) => (normalizedTitle.includes(word) ? 1 : 3)) };

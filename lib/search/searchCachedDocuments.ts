@@ -6,6 +6,9 @@ import { includesAllWords } from './findMatches';
 import { normalizeText, splitWords } from './normalizeText';
 import { getDocumentLines, joinSearchText } from './searchLines';
 
+/** The first search of a document parses it, so a caller adds this many between renders. */
+export const DOCUMENT_BATCH_SIZE = 25;
+
 interface SearchableContent {
   lines: SearchLine[];
   normalizedText: string;

@@ -18,6 +18,10 @@ describe('selectQuestionTopics', () => {
     expect(getTopics(older, newer)).toEqual(['budget', 'venue', 'beta']);
   });
 
+  it('skips a two-letter word but not an acronym', () => {
+    expect(getTopics({ recordingId: 'a', keywords: ['ad', 'AI'] })).toEqual(['AI']);
+  });
+
   it('uses the title of a typed document', () => {
     expect(getTopics({ title: 'Spring picnic' })).toEqual(['Spring picnic']);
   });

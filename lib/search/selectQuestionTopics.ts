@@ -7,6 +7,9 @@ import { normalizeText } from './normalizeText';
 
 export const SUGGESTED_QUESTION_COUNT = 3;
 
+/** A word such as `ad` is too vague for a question, unlike an acronym such as `AI`. */
+const SHORT_WORD_PATTERN = /^[a-z]{1,2}$/;
+
 interface QuestionTopic {
   topic: string;
   template: Template;
@@ -14,7 +17,9 @@ interface QuestionTopic {
 
 /** A typed document has no keywords, so its title is its topic. */
 function getTopics({ keywords, recordingId, title }: GroupDocument): string[] {
-  return recordingId === null ? [title] : keywords;
+  return recordingId === null
+    ? [title]
+    : keywords.filter((keyword) => !SHORT_WORD_PATTERN.test(keyword));
 }
 
 /** Returns distinct topics: the first keyword of each document, newest first, then the second. */

@@ -33,3 +33,18 @@ it.each(['Who is booking the launch party venue?', 'What?'])(
     await expect(generateAnswer(question, 'en-minutes')).resolves.toEqual({ sentences: [] });
   }
 );
+
+it('quotes the transcript instead of the minutes that repeat it', async () => {
+  const lines = [
+    { lineId: 0, speakerName: null, text: 'The budget is final.' },
+    { lineId: 1, speakerName: 'Emma', text: 'So the budget is final.' },
+  ];
+  const sources = [{ documentTitle: 'Plan', meetingDate: new Date(0), lines }];
+
+  const { sentences } = await new FakeAnswerGenerator().generateAnswer({
+    question: 'Budget?',
+    sources,
+  });
+
+  expect(sentences).toEqual([{ text: 'So the budget is final.', lineIds: [1] }]);
+});

@@ -57,10 +57,15 @@ export class FakeAnswerGenerator implements AnswerGenerator {
       ['coverage', ({ text }) => isDecision(text), 'meetingDate'],
       ['desc']
     );
+    const bestCandidates = rankedCandidates.filter(
+      ({ coverage }) => coverage === rankedCandidates[0]?.coverage
+    );
+    // Minutes repeat their transcript, whose lines also have a speaker and a time.
+    const spokenCandidates = bestCandidates.filter(({ speakerName }) => speakerName !== null);
+    const quotedCandidates = spokenCandidates.length > 0 ? spokenCandidates : bestCandidates;
 
     return Promise.resolve({
-      sentences: uniqBy(rankedCandidates, ({ text }) => text)
-        .filter(({ coverage }) => coverage === rankedCandidates[0]?.coverage)
+      sentences: uniqBy(quotedCandidates, ({ text }) => text)
         .slice(0, MAX_SENTENCE_COUNT)
         .map(({ text, lineId }) => ({ text, lineIds: [lineId] })),
     });

@@ -9,7 +9,7 @@ import type { ServiceClients } from '../clients/types';
 import type { RequestOf } from '../common/createCallable';
 import { listMemberships, requireMember } from '../common/membership';
 import { enforceRateLimit } from '../common/rateLimit';
-import { createAnswer, createAnswerContext } from './citations';
+import { citedDocumentSchema, createAnswer, createAnswerContext } from './citations';
 import { listDocuments } from './listDocuments';
 import { findNearestPassages, type ScoredPassage } from './passages';
 
@@ -67,7 +67,8 @@ export async function askQuestion(
   );
   const passages = await findBestPassages(memberships, queryVector);
   const documents = await listDocuments(
-    uniqBy(passages, (passage) => `${passage.groupId}/${passage.documentId}`)
+    uniqBy(passages, (passage) => `${passage.groupId}/${passage.documentId}`),
+    citedDocumentSchema
   );
   const { sources, citableLines } = createAnswerContext(passages, documents, language);
   if (sources.length === 0) {

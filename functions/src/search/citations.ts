@@ -1,12 +1,21 @@
 import { uniq } from 'es-toolkit';
+import type { z } from 'zod';
 
 import type { Answer, Citation } from '~/api/model/ask';
-import type { GroupDocument } from '~/api/model/document';
+import { documentSchema } from '~/api/model/document';
 import type { InterfaceLanguage } from '~/api/model/language';
+import { getSpeakerNames } from '~/lib/transcript/speakerNames';
 
 import type { AnswerSource, GeneratedAnswer } from '../clients/types';
-import { getSpeakerNames } from '../transcripts/speakers';
 import type { ScoredPassage } from './passages';
+
+export const citedDocumentSchema = documentSchema.pick({
+  id: true,
+  groupId: true,
+  title: true,
+  createdAt: true,
+  speakers: true,
+});
 
 interface AnswerContext {
   sources: AnswerSource[];
@@ -17,7 +26,7 @@ interface AnswerContext {
 /** Numbers the lines of `passages` for the model. A passage without its document is left out. */
 export function createAnswerContext(
   passages: ScoredPassage[],
-  documents: GroupDocument[],
+  documents: z.infer<typeof citedDocumentSchema>[],
   language: InterfaceLanguage
 ): AnswerContext {
   const sources: AnswerSource[] = [];

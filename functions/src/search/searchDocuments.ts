@@ -1,6 +1,6 @@
 import { compact, takeWhile } from 'es-toolkit';
 
-import type { GroupDocument } from '~/api/model/document';
+import { documentSchema, type GroupDocument } from '~/api/model/document';
 import type {
   searchDocumentsCallable,
   SearchLine,
@@ -19,7 +19,7 @@ import { listSegments } from '../transcripts/transcriptPages';
 import { listDocuments } from './listDocuments';
 import { type Candidate, listCandidates } from './tokenRecords';
 
-export const MAX_PAGE_READ_COUNT = 200;
+const MAX_PAGE_READ_COUNT = 200;
 const MAX_PAGE_CANDIDATE_COUNT = 20;
 
 /** The member record, the rate limit counter and the token records. */
@@ -65,7 +65,8 @@ export async function searchDocuments(
   const candidates = await listCandidates(request, MAX_PAGE_CANDIDATE_COUNT);
   const pageCandidates = limitByReadCount(candidates);
   const documents = await listDocuments(
-    pageCandidates.map(({ documentId }) => ({ groupId, documentId }))
+    pageCandidates.map(({ documentId }) => ({ groupId, documentId })),
+    documentSchema
   );
   const results = await Promise.all(documents.map((document) => verifyCandidate(document, query)));
 

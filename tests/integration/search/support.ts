@@ -1,7 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import type { DocumentKey, GroupDocument } from '~/api/model/document';
-import { getEntityPath } from '~/api/model/paths';
 import { FakeAnswerGenerator } from '~/dev/functions/clients/FakeAnswerGenerator';
 import { FakeEmbedder } from '~/dev/functions/clients/FakeEmbedder';
 import { FakeObjectStorage } from '~/dev/functions/clients/FakeObjectStorage';
@@ -15,31 +14,14 @@ import { searchDocuments } from '~/functions/src/search/searchDocuments';
 import { type SegmentChanges, updateSegment } from '~/functions/src/transcripts/updateSegment';
 
 import { adminFirestore } from '../../support/admin';
-import { generateTestId } from '../../support/generateTestId';
 import { NO_FILTER } from '../../support/search/documentFixtures';
+import type { Membership } from '../../support/search/memberships';
 import {
   type SearchDocumentFields,
   writeSearchDocument,
 } from '../../support/search/writeSearchDocument';
 
-export interface Membership {
-  groupId: string;
-  userId: string;
-}
-
-/** Makes `userId` a member of a new group. */
-export async function createMembership(userId = generateTestId('user')): Promise<Membership> {
-  const groupId = generateTestId('group');
-  const member = { groupId, userId, role: 'member', displayName: 'Alex', aliases: [] };
-  await adminFirestore
-    .doc(getEntityPath(groupId, 'members', userId))
-    .set({ ...member, joinedAt: new Date() });
-  return { groupId, userId };
-}
-
-export async function removeMembership({ groupId, userId }: Membership): Promise<void> {
-  await adminFirestore.doc(getEntityPath(groupId, 'members', userId)).delete();
-}
+export { createMembership, removeMembership } from '../../support/search/memberships';
 
 /** Returns the stand-ins, with a mock around each method. */
 export function createClients() {

@@ -1,7 +1,14 @@
 import { mock } from 'node:test';
 
 import { sumBy } from 'es-toolkit';
-import { Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import { Firestore, Query, QuerySnapshot, Transaction } from 'firebase-admin/firestore';
+
+function getReadCount(result: unknown): number {
+  if (result instanceof QuerySnapshot) {
+    return Math.max(1, result.size);
+  }
+  return Array.isArray(result) ? result.length : 1;
+}
 
 /** Returns how many documents the Admin SDK reads during `operation`. An empty query counts one. */
 export async function countDocumentReads(operation: () => Promise<unknown>): Promise<number> {
@@ -14,9 +21,10 @@ export async function countDocumentReads(operation: () => Promise<unknown>): Pro
   ];
   try {
     await operation();
-    const calls = readMethods.flatMap((method) => method.mock.calls);
-    const results = await Promise.all(calls.map((call) => call.result));
-    return sumBy(results, (result) => Math.max(1, result.length ?? result.size ?? 1));
+    const results = readMethods.flatMap((method) =>
+      method.mock.calls.map((call): unknown => call.result)
+    );
+    return sumBy(await Promise.all(results), getReadCount);
   } finally {
     mock.reset();
   }
