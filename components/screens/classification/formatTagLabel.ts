@@ -1,5 +1,5 @@
 import type { Tag } from '~/api/model/classification';
 
-export function formatTagLabel({ label }: Tag): string {
+export function formatTagLabel({ label }: Pick<Tag, 'label'>): string {
   return `#${label}`;
 }

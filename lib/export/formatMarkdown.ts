@@ -1,0 +1,97 @@
+import { compact, maxBy } from 'es-toolkit';
+
+import { escapeMarkdown } from '../markdown/escapeMarkdown';
+import type { BodyBlock } from '../markdown/parseBlocks';
+import { type InlineSpan, joinSpanTexts } from '../markdown/parseInline';
+import { formatClockTime } from '../time/clockTime';
+import type { ExportContent, ExportSection } from './types';
+
+/** Four backticks, so that a code line can hold three. */
+const CODE_FENCE = '````';
+const LIST_INDENT = '    ';
+
+/** Transforms `text` without its outer whitespace, which must stay outside emphasis markers. */
+function transformTrimmed(text: string, transform: (trimmedText: string) => string): string {
+  return text.replace(/\S(?:.*\S)?/s, transform);
+}
+
+/** Also escapes `~`, because other apps strike through the middle of `3~5명 10~12시`. */
+function escapeText(text: string): string {
+  return text
+    .replace(/[\r\n]+/g, ' ')
+    .split('~')
+    .map((part) => transformTrimmed(part, escapeMarkdown))
+    .join('\\~');
+}
+
+function formatCode(code: string): string {
+  const longestRun = maxBy(code.match(/`+/g) ?? [], (run) => run.length);
+  return longestRun ? `\`${longestRun} ${code} ${longestRun}\`` : `\`${code}\``;
+}
+
+function formatSpan({ text, isBold, isItalic, isCode, url }: InlineSpan): string {
+  const marker = (isBold ? '**' : '') + (isItalic ? '*' : '');
+  const content = isCode ? formatCode(text) : escapeText(text);
+  const styledContent = transformTrimmed(content, (trimmedText) => marker + trimmedText + marker);
+  return url ? `[${styledContent}](<${url.replace(/[\\<>]/g, '\\$&')}>)` : styledContent;
+}
+
+function formatLine({ kind, spans, timeMs, ordinal, isChecked }: BodyBlock): string {
+  return compact([
+    kind === 'divider' && '---',
+    kind === 'subheading' && '###',
+    kind === 'listItem' && (ordinal ?? '-'),
+    isChecked !== undefined && (isChecked ? '[x]' : '[ ]'),
+    spans.map(formatSpan).join(''),
+    timeMs !== null && `[${formatClockTime(timeMs)}]`,
+  ]).join(' ');
+}
+
+/** An item is at most one level deeper than the previous one, or CommonMark reads it as code. */
+function formatList(items: BodyBlock[]): string[] {
+  const openLevels: number[] = [];
+  return items.map((item) => {
+    const depth = openLevels.filter((level) => level < item.indentLevel).length;
+    openLevels.splice(depth, Infinity, item.indentLevel);
+    return LIST_INDENT.repeat(depth) + formatLine(item);
+  });
+}
+
+/** Consecutive blocks that form one Markdown block: a list, a code block or a single line. */
+type BlockGroup = [BodyBlock, ...BodyBlock[]];
+
+function groupBlocks(blocks: BodyBlock[]): BlockGroup[] {
+  const groups: BlockGroup[] = [];
+  for (const block of blocks) {
+    const group = groups.at(-1);
+    const isMultiline = block.kind === 'listItem' || block.kind === 'code';
+    if (isMultiline && group?.[0].kind === block.kind && group[0].isQuoted === block.isQuoted) {
+      group.push(block);
+    } else {
+      groups.push([block]);
+    }
+  }
+  return groups;
+}
+
+function formatGroup(group: BlockGroup): string {
+  const [{ kind, isQuoted }] = group;
+  const lines =
+    kind === 'code'
+      ? [CODE_FENCE, ...group.map(({ spans }) => joinSpanTexts(spans)), CODE_FENCE]
+      : formatList(group);
+  return lines.map((line) => (isQuoted ? `> ${line}` : line)).join('\n');
+}
+
+function formatSection({ heading, blocks }: ExportSection): string[] {
+  return compact([heading && `## ${escapeText(heading)}`, ...groupBlocks(blocks).map(formatGroup)]);
+}
+
+/**
+ * Renders `content` as GitHub Flavored Markdown. The stored body is not copied, because other
+ * parsers would join its lines and interpret its HTML.
+ */
+export function formatMarkdown({ title, detailLines, sections }: ExportContent): string {
+  const details = detailLines.map((line) => `- ${escapeText(line)}`).join('\n');
+  return `${[`# ${escapeText(title)}`, details, ...sections.flatMap(formatSection)].join('\n\n')}\n`;
+}
