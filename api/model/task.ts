@@ -26,6 +26,8 @@ export const taskSchema = z.object({
   sourceStartMs: z.number().nullable().default(null),
   /** The speaker who said "I'll do it". Linking that speaker to a member assigns the task. */
   assigneeSpeakerLabel: z.string().nullable().default(null),
+  /** `true` once the document that the task was extracted from is deleted. */
+  isSourceDeleted: z.boolean().optional(),
 });
 export type Task = z.infer<typeof taskSchema>;
 

@@ -29,7 +29,7 @@ function sortEntries(entries: CalendarEntry[]): CalendarEntry[] {
   return sortBy(entries, [(entry) => getEntryTimes(entry).startAt.getTime(), 'id']);
 }
 
-function listDaysInMonth(times: EventTimes, month: Date): Date[] {
+function listCoveredDays(times: EventTimes, month: Date): Date[] {
   const start = max([startOfDay(times.startAt), startOfMonth(month)]);
   const end = min([getLastDay(times), lastDayOfMonth(month)]);
   return start <= end ? eachDayOfInterval({ start, end }) : [];
@@ -39,7 +39,7 @@ function listDaysInMonth(times: EventTimes, month: Date): Date[] {
 export function groupMonthEntries(entries: CalendarEntry[], month: Date): EntriesByDay {
   const entriesByDay: EntriesByDay = {};
   for (const entry of sortEntries(entries)) {
-    for (const dayKey of listDaysInMonth(getEntryTimes(entry), month).map(getDayKey)) {
+    for (const dayKey of listCoveredDays(getEntryTimes(entry), month).map(getDayKey)) {
       entriesByDay[dayKey] ??= [];
       entriesByDay[dayKey].push(entry);
     }

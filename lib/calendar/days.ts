@@ -2,6 +2,8 @@ import {
   addHours,
   addMonths,
   differenceInCalendarDays,
+  eachDayOfInterval,
+  endOfMonth,
   isSameMonth,
   lightFormat,
   parseISO,
@@ -50,6 +52,10 @@ export function getNextFullHour(now: Date): Date {
 /** `endAt` is the start of the next month. */
 export function getMonthRange(day: Date): { startAt: Date; endAt: Date } {
   return { startAt: startOfMonth(day), endAt: startOfMonth(addMonths(day, 1)) };
+}
+
+export function listMonthDays(day: Date): Date[] {
+  return eachDayOfInterval({ start: startOfMonth(day), end: endOfMonth(day) });
 }
 
 /** Returns the day to select `monthOffset` months from `day`: today in its month, else the 1st. */
