@@ -47,7 +47,6 @@ export const tasks: typeof korean = {
     add: 'Add a reminder',
     at: 'Reminder {{time}}',
     inPast: 'That time has passed. Choose a time in the future.',
-    denied: "Notifications are off, so this reminder won't appear. Allow them in Settings.",
   },
   source: {
     title: 'Where it came up',
@@ -59,8 +58,7 @@ export const tasks: typeof korean = {
     header: 'New task',
     title: 'Task',
     titlePlaceholder: 'What needs to be done?',
-    created: 'Task added',
-    view: 'View',
+    addedToGroup: "Added to the group's tasks",
   },
   detail: {
     header: 'Task',

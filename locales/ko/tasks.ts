@@ -45,7 +45,6 @@ export const tasks = {
     add: '미리 알림 추가',
     at: '미리 알림 {{time}}',
     inPast: '이미 지난 시간이에요. 앞으로의 시간을 골라 주세요.',
-    denied: '알림이 꺼져 있어서 미리 알림이 울리지 않아요. 설정에서 알림을 허용해 주세요.',
   },
   source: {
     title: '이 할 일이 나온 곳',
@@ -57,8 +56,7 @@ export const tasks = {
     header: '새 할 일',
     title: '할 일',
     titlePlaceholder: '무엇을 해야 하나요?',
-    created: '할 일을 추가했어요',
-    view: '보기',
+    addedToGroup: '그룹 할 일에 추가했어요',
   },
   detail: {
     header: '할 일',

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Task } from '~/api/model/task';
+import { Badge } from '~/components/ui/Badge';
+import { Card } from '~/components/ui/Card';
+import { PendingBadge } from '~/components/ui/PendingBadge';
+import { useNow } from '~/hooks/useNow';
+import { isTaskOverdue } from '~/lib/tasks/taskSections';
+
+import { GroupLabel } from './GroupLabel';
+import { TaskCheckbox } from './TaskCheckbox';
+import { TaskTitle } from './TaskTitle';
+
+interface TaskHeadingProps {
+  task: Task;
+  isPending: boolean;
+}
+
+export function TaskHeading({ task, isPending }: TaskHeadingProps): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+
+  return (
+    <Card className="flex-row items-center gap-2">
+      <View className="flex-1 gap-2">
+        <TaskTitle task={task} role="heading" variant="header" weight="semibold" selectable />
+        <View className="flex-row flex-wrap items-center gap-2">
+          <GroupLabel groupId={task.groupId} />
+          {task.done && <Badge tone="success" label={t('tasks.sections.done')} />}
+          {isTaskOverdue(task, now) && <Badge tone="danger" label={t('tasks.sections.overdue')} />}
+          {isPending && <PendingBadge />}
+        </View>
+      </View>
+      <TaskCheckbox task={task} />
+    </Card>
+  );
+}
