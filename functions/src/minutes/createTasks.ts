@@ -1,11 +1,10 @@
-import { sortBy } from 'es-toolkit';
-
 import type { GroupDocument, Speaker } from '~/api/model/document';
 import type { Member } from '~/api/model/group';
 import type { Recording } from '~/api/model/recording';
 import type { Task } from '~/api/model/task';
 
 import { hashText } from '../common/hashText';
+import { getUnassignedTaskOwnerId } from '../tasks/getUnassignedTaskOwnerId';
 import { getSourceStartMs } from './getSourceStartMs';
 import { matchAssignee } from './matchAssignee';
 import { resolveDeadline } from './resolveDeadline';
@@ -31,20 +30,13 @@ function resolveAssignee(
   return { assigneeId, assigneeSpeakerLabel: null };
 }
 
-/** Returns the recorder, or the longest-standing admin when the recorder has left the group. */
-function getUnassignedTaskOwnerId(recorderId: string, members: Member[]): string {
-  const owner =
-    members.find(({ userId }) => userId === recorderId) ??
-    sortBy(members, ['joinedAt']).find(({ role }) => role === 'admin');
-  return owner?.userId ?? recorderId;
-}
-
 /** Returns a task for each action item. Ids depend only on the recording and the item's index. */
 export function createTasks(
   actionItems: ActionItem[],
   { recording, document, members }: MeetingContext
 ): Task[] {
   const meeting = { meetingStartedAt: recording.startedAt, timeZone: recording.timeZone };
+  const defaultOwnerId = getUnassignedTaskOwnerId(recording.ownerId, members) ?? recording.ownerId;
 
   return actionItems.map((item, itemIndex) => {
     const assignment = resolveAssignee(item, document.speakers, members);
@@ -56,7 +48,7 @@ export function createTasks(
       dueAt: item.deadlinePhrase === null ? null : resolveDeadline(item.deadlinePhrase, meeting),
       remindAt: null,
       done: false,
-      ownerId: assignment.assigneeId ?? getUnassignedTaskOwnerId(recording.ownerId, members),
+      ownerId: assignment.assigneeId ?? defaultOwnerId,
       createdBy: recording.ownerId,
       createdAt: new Date(),
       assignedBy: null,

@@ -1,9 +1,6 @@
 import type { Tag } from '~/api/model/classification';
 
-/** Spacing is ignored because Korean compound nouns are written both with and without it. */
-function normalizeLabel(label: string): string {
-  return label.normalize('NFKC').toLowerCase().replace(/\s/g, '');
-}
+import { normalizeLabel } from '../classification/normalizeLabel';
 
 /** Returns the id of each tag whose label equals one of `keywords`. */
 export function matchTags(keywords: string[], tags: Pick<Tag, 'id' | 'label'>[]): string[] {

@@ -1,13 +1,13 @@
 import type { ContentLanguage } from '~/api/model/language';
 import type { Recording } from '~/api/model/recording';
 import type { TranscriptSegment } from '~/api/model/transcript';
+import { getSpeakerNames } from '~/lib/transcript/speakerNames';
 
 import type { GeneratedMinutes } from '../clients/types';
 import { listMembers } from '../common/membership';
 import { storeMinutes } from '../minutes/storeMinutes';
 import { validateMinutes } from '../minutes/validateMinutes';
 import { requireDocument } from '../recordings/recordingEntities';
-import { getSpeakerNames } from '../transcripts/speakers';
 import { listSegments } from '../transcripts/transcriptPages';
 import { completeProcessing, createJob, runJobTransaction } from './jobs';
 import { getTargetLanguage } from './translateStage';

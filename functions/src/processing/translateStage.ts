@@ -17,7 +17,11 @@ export function getTargetLanguage({ language, translateTo }: Recording): Content
   return translateTo === language ? null : translateTo;
 }
 
-function validateTranslation(text: string, translation: string | null | undefined): string | null {
+/** Returns the trimmed `translation` of `text`, or `null` when it is blank or too large. */
+export function validateTranslation(
+  text: string,
+  translation: string | null | undefined
+): string | null {
   const trimmedTranslation = translation?.trim() ?? '';
   const byteCount = Buffer.byteLength(trimmedTranslation);
   const maxByteCount =

@@ -5,7 +5,7 @@ import type { SpeechSegment, TranscriptSegment } from '~/api/model/transcript';
 
 import { truncateText } from './truncateText';
 
-/** Splits `text` into parts of at most `LIMITS.segmentTextLength`, at a space where there is one. */
+/** Splits `text` into parts of at most `LIMITS.segmentTextLength`, at a space if possible. */
 function splitText(text: string): string[] {
   const parts: string[] = [];
   let remainingText = text;

@@ -1,13 +1,5 @@
 import type { Speaker } from '~/api/model/document';
-import type { ContentLanguage } from '~/api/model/language';
 import type { SpeechSegment } from '~/api/model/transcript';
-
-const UNNAMED_SPEAKER_PREFIXES: Record<ContentLanguage, string> = {
-  ko: '화자',
-  en: 'Speaker',
-  ja: '話者',
-  zh: '说话人',
-};
 
 /** Returns an unnamed speaker for each label, in order of first appearance. */
 export function createSpeakers(segments: SpeechSegment[]): Speaker[] {
@@ -22,17 +14,6 @@ export function createSpeakers(segments: SpeechSegment[]): Speaker[] {
     userId: null,
     talkTimeMs,
   }));
-}
-
-/** Returns each speaker's name by label. Unnamed speakers are numbered as the app numbers them. */
-export function getSpeakerNames(
-  speakers: Speaker[],
-  language: ContentLanguage
-): Map<string, string> {
-  const prefix = UNNAMED_SPEAKER_PREFIXES[language];
-  return new Map(
-    speakers.map(({ label, name }, index) => [label, name ?? `${prefix} ${index + 1}`])
-  );
 }
 
 /** Moves the duration of `segment` from its speaker to the speaker with `targetLabel`. */
