@@ -29,7 +29,7 @@ export async function putProcessedAudio(
   return key;
 }
 
-/** Deletes every possible key, because a stage may have stored audio without setting `remoteKey`. */
+/** Deletes every possible key, because a stage stores audio before it sets `remoteKey`. */
 export async function deleteAudioObjects(
   mediaKey: MediaKey,
   storage: ObjectStorage

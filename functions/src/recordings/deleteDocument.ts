@@ -32,6 +32,7 @@ const EMPTY_TASK_SOURCE = {
   segmentIndex: null,
   sourceStartMs: null,
   assigneeSpeakerLabel: null,
+  isSourceDeleted: true,
 } satisfies Partial<Task>;
 
 async function deleteReferences(references: DocumentReference[]): Promise<void> {
