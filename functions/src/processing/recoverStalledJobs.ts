@@ -3,6 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { recordingSchema } from '~/api/model/recording';
 
 import { listEntities } from '../common/entities';
+import { getRecordingReference } from '../recordings/recordingEntities';
 import { TASK_TIMEOUT_SEC } from './CloudTasksJobQueue';
 import {
   enqueueCurrentJob,
@@ -16,15 +17,19 @@ import {
 } from './jobs';
 import { startProcessing } from './startProcessing';
 
-/** Exceeds the task timeout plus the queue's longest backoff, so no attempt can still be running. */
+/** Exceeds the task timeout plus the queue's longest backoff, so no attempt is still running. */
 export const STALL_TIMEOUT_MS = (TASK_TIMEOUT_SEC + 300) * 1000;
 
+const recordingKeySchema = recordingSchema.pick({ id: true, groupId: true });
+
 async function recoverJob(job: Job, cutoffDate: Date, queue: JobQueue): Promise<void> {
-  await runJobTransaction(job, (transaction, { status, updatedAt }) => {
+  await runJobTransaction(job, async (transaction, { status, updatedAt }) => {
     if (updatedAt > cutoffDate) {
       return;
     }
-    if (status === 'running') {
+    if (!(await transaction.get(getRecordingReference(job))).exists) {
+      transaction.delete(getJobReference(job));
+    } else if (status === 'running') {
       failProcessing(job, 'processing-stalled', transaction);
     } else {
       transaction.update(getJobReference(job), { updatedAt: new Date() });
@@ -47,7 +52,7 @@ export async function recoverStalledJobs(queue: JobQueue): Promise<void> {
 
   const recordings = getFirestore().collectionGroup('recordings');
   const uploadedQuery = recordings.where('state', '==', 'uploaded');
-  for (const { groupId, id } of await listEntities(uploadedQuery, recordingSchema)) {
+  for (const { groupId, id } of await listEntities(uploadedQuery, recordingKeySchema)) {
     await startProcessing({ groupId, recordingId: id }, queue);
   }
 }
