@@ -25,6 +25,8 @@ describe.each([
   ['rateLimits', 'rateLimits'],
   ['processingJobs', 'processingJobs'],
   ['cleanupJobs', 'cleanupJobs'],
+  ['scheduledNotifications', 'scheduledNotifications'],
+  ['pushReceipts', 'pushReceipts'],
 ])('%s', (_name, collectionPath) => {
   const fixture = new CollectionFixture(collectionPath, (userId) => ({
     groupId: GROUP_ID,

@@ -76,6 +76,14 @@ it('gives an Android push no topic, which FCM would broadcast to', async () => {
   expect({ platform, topic }).toEqual({ platform: 2, topic: undefined });
 });
 
+it("names the app's channel in an Android push", async () => {
+  const server = await startGorush();
+
+  await sendPushes(server, [createMessage('token-1', 'android')]);
+
+  expect(listBatches(server)[0][0].data).toEqual({ body: TARGET, channelId: 'default' });
+});
+
 it('sends at most 100 pushes in a request', async () => {
   const server = await startGorush();
 

@@ -2,6 +2,8 @@ import { chunk, uniq } from 'es-toolkit';
 import { warn } from 'firebase-functions/logger';
 import { z } from 'zod';
 
+import { ANDROID_CHANNEL_ID } from '~/api/model/device';
+
 import type { PushServerConfig } from './config';
 import { postToServer } from './http';
 import type { PushMessage, PushSender } from './types';
@@ -80,7 +82,7 @@ export class GorushPushSender implements PushSender {
       priority: 'high',
       sound: 'default',
       // expo-notifications exposes the `body` key of a remote payload as `content.data`.
-      data: { body: target },
+      data: { body: target, ...(platform === 'android' && { channelId: ANDROID_CHANNEL_ID }) },
       // On Android, `topic` would broadcast the push to the FCM topic of that name.
       ...(platform === 'ios' && { topic: this.config.iosBundleId }),
     };
