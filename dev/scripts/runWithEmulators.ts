@@ -1,4 +1,4 @@
-/** Usage: tsx dev/scripts/runWithEmulators.ts [options] -- <command> [argument…] */
+/** Usage: node --import tsx dev/scripts/runWithEmulators.ts [options] -- <command> [argument…] */
 import { parseArgs } from 'node:util';
 
 import { compact } from 'es-toolkit';

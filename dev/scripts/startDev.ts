@@ -1,4 +1,4 @@
-/** Usage: tsx dev/scripts/startDev.ts [--phone] */
+/** Usage: node --import tsx dev/scripts/startDev.ts [--phone] */
 import { existsSync, writeFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
@@ -9,7 +9,7 @@ import firebaseConfig from '~/firebase.dev.json';
 
 import { runWithBackend } from './emulators';
 
-const DEV_SCRIPT = 'npm run --silent seed && tsx dev/scripts/startDevServers.ts';
+const DEV_SCRIPT = 'npm run --silent seed && node --import tsx dev/scripts/startDevServers.ts';
 
 /** At the repository root, because a Firebase config cannot name rules outside its directory. */
 const PHONE_CONFIG_PATH = 'firebase.phone.json';

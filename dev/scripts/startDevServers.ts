@@ -27,8 +27,13 @@ const { result } = concurrently(
     {
       name: 'expo',
       command: `expo start dev --dev-client --scheme=doran --host=${isLoopback ? 'localhost' : 'lan'}`,
-      env: { EXPO_PUBLIC_DEV_HOST: host, REACT_NATIVE_PACKAGER_HOSTNAME: host },
-      // Gives Expo the terminal, for its QR code and keyboard commands.
+      env: {
+        EXPO_PUBLIC_DEV_HOST: host,
+        REACT_NATIVE_PACKAGER_HOSTNAME: host,
+        // Headless mode has no QR code, and does not announce the server on the network.
+        EXPO_UNSTABLE_HEADLESS: String(isLoopback),
+      },
+      // Gives Expo the terminal, for its keyboard commands.
       raw: true,
     },
   ],
