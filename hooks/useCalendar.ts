@@ -1,4 +1,5 @@
 import { startOfDay } from 'date-fns';
+import { useMemo } from 'react';
 
 import type { CalendarEvent } from '~/api/model/event';
 import type { Task } from '~/api/model/task';
@@ -34,14 +35,21 @@ function useEntries(groupId: string, startAt: Date, endAt?: Date): QueryResult<C
     getEventsQuery(groupId, startAt, endAt),
     getDueTasksQuery(groupId, startAt, endAt),
   ]);
-  return { ...result, data: result.data?.filter(isCalendarEntry) };
+  return useMemo(() => ({ ...result, data: result.data?.filter(isCalendarEntry) }), [result]);
 }
 
 /** Returns the events and deadlines of the month that contains `day`. */
 export function useMonthEntries(groupId: string, day: Date): QueryResult<EntriesByDay> {
   const { startAt, endAt } = getMonthRange(day);
   const result = useEntries(groupId, startAt, endAt);
-  return { ...result, data: result.data && groupMonthEntries(result.data, day) };
+  const monthStartMs = startAt.getTime();
+  return useMemo(
+    () => ({
+      ...result,
+      data: result.data && groupMonthEntries(result.data, new Date(monthStartMs)),
+    }),
+    [result, monthStartMs]
+  );
 }
 
 /** Returns the events and deadlines from today on. */

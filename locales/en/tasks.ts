@@ -51,7 +51,7 @@ export const tasks: typeof korean = {
   source: {
     title: 'Where it came up',
     document: 'Source document',
-    open: 'Open source: {{title}}',
+    open: 'Open document: {{title}}',
     quote: '“{{text}}”',
   },
   form: {

@@ -10,12 +10,12 @@ const SEEDED_TITLES = {
   ko: {
     otherMemberTask: '결제 오류 재현하기',
     unassignedTask: '출시 파티 장소 알아보기',
-    event: '디자인 리뷰',
+    event: '출시 준비 워크숍',
   },
   en: {
     otherMemberTask: 'Reproduce the checkout error',
     unassignedTask: 'Find a venue for the launch party',
-    event: 'Design review',
+    event: 'Launch offsite',
   },
 };
 
@@ -79,7 +79,6 @@ test('task lists and details', async ({ openPhone, seed, language, t }) => {
 });
 
 test('calendar and event', async ({ openPhone, seed, language, t }) => {
-  const eventName = new RegExp(`^${SEEDED_TITLES[language].event} \\d`);
   const page = await openPhone(seed.admin);
   await page.getByRole('button', { name: seed.group.name }).click();
   await page.getByRole('tab', { name: t('groups.tabs.Calendar') }).click();
@@ -89,10 +88,10 @@ test('calendar and event', async ({ openPhone, seed, language, t }) => {
   await captureScreen(page, 'calendar-month');
 
   await page.getByRole('tab', { name: t('calendar.views.agenda') }).click();
-  const event = await scrollToButton(page, eventName);
+  await expect(page.getByText(/\d – \d/).first()).toBeVisible();
   await captureScreen(page, 'calendar-agenda');
 
-  await event.click();
+  await (await scrollToButton(page, SEEDED_TITLES[language].event)).click();
   await expect(page.getByText(t('calendar.detail.createdBy'))).toBeVisible();
   await captureScreen(page, 'calendar-event');
 
@@ -130,6 +129,7 @@ test('empty states and a task that is added offline', async ({ openPhone, langua
 
   await setOffline(page, true);
   await pressButton(page, t('common.dateField.clear', { label: t('tasks.reminder.label') }));
+  await pressButton(page, t('tasks.reminder.add'));
   await pressButton(page, t('common.save'));
   await expect(page.getByTestId('task-row').getByText(t('common.pending'))).toBeVisible();
   await captureScreen(page, 'tasks-pending');
