@@ -70,6 +70,16 @@ describe('without a server', () => {
     expect(await loadRowsAfterRestart(definition)).toEqual([createRow('b')]);
   });
 
+  it('refreshes an idle query from an entity that another query stored', async () => {
+    const { cache, loadRows } = await launchCache();
+    const renamedRow = { ...createRow('a'), entity: { id: 'a', title: 'Renamed' } };
+    cache.subscribeToQuery(POSTS)();
+    await flushPromises();
+    await loadRows({ documentPath: renamedRow.path, schema }, [renamedRow]);
+
+    expect(await loadRows(POSTS)).toEqual([renamedRow, createRow('b')]);
+  });
+
   it('serves the other rows when one is corrupt', async () => {
     services.items.set('account.a/cache/entities/groups/g/posts/a', 'corrupt');
 

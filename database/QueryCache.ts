@@ -99,9 +99,8 @@ export class QueryCache {
   private activateQuery(definition: QueryDefinition): ActiveQuery {
     const queryKey = getQueryKey(definition);
     this.idleQueryKeys.delete(queryKey);
-    if (!this.getState(queryKey).rows) {
-      this.loadStoredRows(definition).catch(this.reportError);
-    }
+    // Also for an idle query with rows in memory: another query may have stored newer entities.
+    this.loadStoredRows(definition).catch(this.reportError);
     const stopListening = this.startListening(definition);
     const activeQuery = { definition, subscriberCount: 0, stopListening };
     this.activeQueries.set(queryKey, activeQuery);
@@ -125,7 +124,7 @@ export class QueryCache {
     const queryKey = getQueryKey(definition);
     const rows = await this.storage.readRows(definition);
     // The server can answer before storage does.
-    if (rows && !this.getState(queryKey).rows) {
+    if (rows && !this.getState(queryKey).isSynced) {
       this.updateState(queryKey, { rows });
     }
   }

@@ -34,9 +34,6 @@ export class QueryStorage {
   /** Returns `undefined` when nothing is known about the query. */
   async readRows(definition: QueryDefinition): Promise<QueryRow[] | undefined> {
     const storedQuery = await this.readQuery(getQueryKey(definition));
-    if (storedQuery?.rows.length === 0) {
-      return [];
-    }
     const paths = storedQuery?.rows.map(({ path }) => path) ?? (await this.listPaths(definition));
     const storedRows = await Promise.all(
       paths.map(async (path) => {
@@ -45,7 +42,8 @@ export class QueryStorage {
       })
     );
     const rows = selectRows(definition, compact(storedRows)).slice(0, definition.limit);
-    return rows.length > 0 ? rows : undefined;
+    const isComplete = storedQuery !== undefined && !storedRows.includes(undefined);
+    return isComplete || rows.length > 0 ? rows : undefined;
   }
 
   writeRows(queryKey: string, rows: QueryRow[]): Promise<void> {
