@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGE_PATTERNS = [
   '@plussub/srt-vtt-parser',
   '@sentry',
   '@shopify/flash-list',
+  'mediabunny',
   'moti',
   'nativewind',
   'pretendard',

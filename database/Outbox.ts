@@ -53,6 +53,8 @@ export class Outbox {
   private readonly runSerially = createSerialQueue();
   private readonly runFlushSerially = createSerialQueue();
   private readonly deferralTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  /** The unsubscribe function of each sent entry that is not complete, by entry id. */
+  private readonly completionSubscriptions = new Map<string, () => void>();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = INITIAL_RETRY_DELAY_MS;
   private isStopped = false;
@@ -128,6 +130,7 @@ export class Outbox {
     this.isStopped = true;
     clearTimeout(this.retryTimer);
     this.deferralTimers.forEach((timer) => clearTimeout(timer));
+    this.completionSubscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
   private async addEntry<Payload>(
@@ -158,7 +161,7 @@ export class Outbox {
       const orderingKey = entry.mutation.getOrderingKey(entry.payload);
       if (entry.errorCode || this.deferralTimers.has(entry.id)) {
         blockedKeys.add(orderingKey);
-      } else if (!blockedKeys.has(orderingKey)) {
+      } else if (!blockedKeys.has(orderingKey) && !this.completionSubscriptions.has(entry.id)) {
         return entry;
       }
     }
@@ -177,7 +180,21 @@ export class Outbox {
       await this.updateEntry({ ...entry, errorCode: code });
       return;
     }
-    await this.removeEntries([entry.id]);
+    await this.removeWhenComplete(entry);
+  }
+
+  private async removeWhenComplete({ id, mutation, payload }: OutboxEntry): Promise<void> {
+    if (!mutation.watchCompletion) {
+      await this.removeEntries([id]);
+    } else if (!this.isStopped) {
+      const unsubscribe = mutation.watchCompletion(this.options.backend, payload, () => {
+        unsubscribe();
+        this.removeEntries([id])
+          .finally(() => this.completionSubscriptions.delete(id))
+          .catch(this.options.reportError);
+      });
+      this.completionSubscriptions.set(id, unsubscribe);
+    }
   }
 
   private scheduleRetry(): void {

@@ -16,6 +16,11 @@ export interface MutationDefinition<Payload = unknown> {
   getUserText(payload: Payload): string;
   /** Must be idempotent: it runs again with the same `mutationId` after a lost reply. */
   sendMutation(backend: Backend, payload: Payload, mutationId: string): Promise<void>;
+  /**
+   * For a write that a trigger completes. After it is sent, its local changes apply until
+   * `onComplete` is called, without delaying later mutations. Returns a function that unsubscribes.
+   */
+  watchCompletion?(backend: Backend, payload: Payload, onComplete: () => void): () => void;
 }
 
 /** Infers the payload type from `payloadSchema`. */

@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 import { useEffect } from 'react';
 
 import type { Group, Member } from '~/api/model/group';
+import { retainGroupDrafts } from '~/api/service/drafts';
 import {
   getGroupQuery,
   getMemberQuery,
@@ -72,14 +73,16 @@ export function useIsMember(groupId: string): QueryResult<boolean> {
 
 /** Drops the cached data of each group that the user has left or was removed from. */
 export function useGroupCacheCleanup(): void {
-  const { queryCache } = useSession();
+  const { queryCache, storage } = useSession();
   const { reportError } = useServices();
   const { data: memberships, isSynced } = useMemberships();
   const joinedGroupIds = isSynced ? memberships?.map(({ groupId }) => groupId).join() : undefined;
 
   useEffect(() => {
     if (joinedGroupIds !== undefined) {
-      queryCache.retainGroups(joinedGroupIds.split(',')).catch(reportError);
+      const groupIds = joinedGroupIds.split(',');
+      queryCache.retainGroups(groupIds).catch(reportError);
+      retainGroupDrafts(storage, groupIds).catch(reportError);
     }
-  }, [queryCache, joinedGroupIds, reportError]);
+  }, [queryCache, storage, joinedGroupIds, reportError]);
 }

@@ -1,13 +1,16 @@
 const INLINE_SYNTAX_PATTERN = /[\\`*_[\]<]|&(?=#?\w+;)/g;
 const BLOCK_MARKER_PATTERN = /^[#>+=~-]/;
 const ORDERED_LIST_MARKER_PATTERN = /^(\d+)([.)])(?=\s|$)/;
+/** `parseBlocks` reads it as a list marker, and a backslash escapes only ASCII punctuation. */
+const BULLET_PATTERN = /^•/;
 
 function escapeLine(line: string): string {
   return line
     .trim()
     .replace(INLINE_SYNTAX_PATTERN, '\\$&')
     .replace(BLOCK_MARKER_PATTERN, '\\$&')
-    .replace(ORDERED_LIST_MARKER_PATTERN, '$1\\$2');
+    .replace(ORDERED_LIST_MARKER_PATTERN, '$1\\$2')
+    .replace(BULLET_PATTERN, '&#8226;');
 }
 
 /**
