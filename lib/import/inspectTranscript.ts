@@ -1,11 +1,7 @@
 import { attempt, compact, uniq } from 'es-toolkit';
 
 import { LIMITS } from '~/api/model/limits';
-import {
-  MAX_IMPORTED_SEGMENT_COUNT,
-  MAX_IMPORTED_SPEAKER_COUNT,
-  type SpeechSegment,
-} from '~/api/model/transcript';
+import { MAX_IMPORTED_SEGMENT_COUNT, MAX_IMPORTED_SPEAKER_COUNT } from '~/api/model/transcript';
 
 import { parseTranscript } from '../transcript/parseTranscript';
 import type { ByteSource, FileRejection, TranscriptContent } from './types';
@@ -20,10 +16,6 @@ function isPlainText(header: Uint8Array): boolean {
   const hasUtf16Mark = [0xfe, 0xff].every((byte) => header.subarray(0, 2).includes(byte));
   const isBinary = header.includes(0) && !hasUtf16Mark;
   return !isBinary && !MARKUP_SIGNATURE_PATTERN.test(new TextDecoder().decode(header));
-}
-
-export function hasTimestamps(segments: SpeechSegment[]): boolean {
-  return segments.some(({ endMs }) => endMs > 0);
 }
 
 export async function inspectTranscript(
@@ -57,6 +49,5 @@ export async function inspectTranscript(
     text,
     segmentCount: segments.length,
     speakerLabels: compact(speakerLabels),
-    hasTimestamps: hasTimestamps(segments),
   };
 }

@@ -19,7 +19,6 @@ export interface TranscriptContent {
   segmentCount: number;
   /** In order of first appearance, without the empty label. */
   speakerLabels: string[];
-  hasTimestamps: boolean;
 }
 
 export type FileContent = AudioContent | TranscriptContent;

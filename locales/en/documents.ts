@@ -2,6 +2,7 @@ import type { documents as korean } from '../ko/documents';
 
 export const documents: typeof korean = {
   searchPlaceholder: 'Search minutes and transcripts',
+  shortSearchPlaceholder: 'Search',
   ask: 'Ask',
   filter: {
     project: 'Project',

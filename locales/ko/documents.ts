@@ -1,5 +1,6 @@
 export const documents = {
   searchPlaceholder: '문서와 대화 내용 검색',
+  shortSearchPlaceholder: '검색',
   ask: '질문',
   filter: {
     project: '프로젝트',

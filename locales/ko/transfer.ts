@@ -1,7 +1,7 @@
 export const transfer = {
   import: {
     title: '파일 가져오기',
-    introTitle: '이미 있는 기록으로 회의록을 만들어요',
+    introTitle: '파일로 회의록을 만들어요',
     introDescription: '다른 앱에서 녹음했거나 받아 적은 회의도 요약하고 할 일을 찾아 드려요.',
     audio: {
       title: '녹음 파일',
@@ -9,13 +9,13 @@ export const transfer = {
     },
     transcript: {
       title: '녹취록',
-      description: 'Zoom, Teams, 클로바노트 등에서 저장한 VTT, SRT, TXT',
+      description: 'VTT, SRT, TXT · Zoom, Teams, 클로바노트 등',
     },
     choose: '파일 선택',
     chooseAnother: '다른 파일 선택',
     submit: '가져오기',
     titleLabel: '제목 (선택)',
-    titlePlaceholder: '비워 두면 내용에 맞게 지어 드려요',
+    titleHint: '비워 두면 내용에 맞게 지어 드려요.',
     dateLabel: '회의 일시',
     dateHint: '‘금요일까지’ 같은 기한은 이 날짜를 기준으로 계산해요.',
     futureDate: '회의가 열린 지난 날짜와 시간을 골라 주세요.',

@@ -7,6 +7,7 @@ import { Button } from '~/components/ui/Button';
 import { FloatingAddButton } from '~/components/ui/FloatingAddButton';
 import { Screen } from '~/components/ui/Screen';
 import { SearchField } from '~/components/ui/SearchField';
+import { useIsLargeText } from '~/components/ui/theme/useIsLargeText';
 import { useDocumentList } from '~/hooks/useDocumentList';
 import type { GroupTabProps } from '~/navigation/routes';
 
@@ -19,6 +20,7 @@ import { useDocumentFilter } from './useDocumentFilter';
 export function DocumentsScreen({ groupId }: GroupTabProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const [query, setQuery] = useState('');
   const [newDocumentStep, setNewDocumentStep] = useState<NewDocumentStep | null>(null);
   const controls = useDocumentFilter(groupId);
@@ -35,7 +37,10 @@ export function DocumentsScreen({ groupId }: GroupTabProps): ReactElement {
         <SearchField
           value={query}
           onChangeText={setQuery}
-          placeholder={t('documents.searchPlaceholder')}
+          aria-label={t('documents.searchPlaceholder')}
+          placeholder={t(
+            isLargeText ? 'documents.shortSearchPlaceholder' : 'documents.searchPlaceholder'
+          )}
           className="flex-1"
         />
         <Button

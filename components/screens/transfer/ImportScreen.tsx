@@ -88,7 +88,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
         control={form.control}
         name="title"
         label={t('transfer.import.titleLabel')}
-        placeholder={t('transfer.import.titlePlaceholder')}
+        hint={t('transfer.import.titleHint')}
         returnKeyType="done"
       />
       <DateTimeField

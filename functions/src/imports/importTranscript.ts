@@ -1,7 +1,6 @@
 import { AppError } from '~/api/model/errors';
 import { LIMITS } from '~/api/model/limits';
 import type { importTranscriptCallable } from '~/api/model/transcriptImport';
-import { hasTimestamps } from '~/lib/import/inspectTranscript';
 import { parseTranscript } from '~/lib/transcript/parseTranscript';
 
 import type { RequestOf } from '../common/createCallable';
@@ -30,7 +29,7 @@ export async function importTranscript(
       ownerId: userId,
       title: title || null,
       segments,
-      hasTimestamps: hasTimestamps(segments),
+      hasTimestamps: segments.some(({ endMs }) => endMs > 0),
     },
     queue
   );
