@@ -7,6 +7,7 @@ import { Illustration } from '~/components/ui/Illustration';
 import { ListCard } from '~/components/ui/ListCard';
 import { ListRow } from '~/components/ui/ListRow';
 import { SectionHeader } from '~/components/ui/SectionHeader';
+import { useIsLargeText } from '~/components/ui/theme/useIsLargeText';
 import { useIsOnline } from '~/hooks/useRuntime';
 import { useSuggestedQuestions } from '~/hooks/useSuggestedQuestions';
 
@@ -19,6 +20,7 @@ interface AskIntroductionProps {
 export function AskIntroduction({ groupId, onAsk }: AskIntroductionProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const { questions, hasNoDocuments } = useSuggestedQuestions(groupId);
 
   return (
@@ -27,7 +29,7 @@ export function AskIntroduction({ groupId, onAsk }: AskIntroductionProps): React
       className="flex-1"
       contentContainerClassName="grow gap-3 p-4">
       <View className="w-full max-w-[300px] grow items-center justify-center gap-1.5 self-center">
-        <Illustration name="ask" />
+        {!isLargeText && <Illustration name="ask" />}
         <AppText role="heading" variant="header" weight="semibold" className="w-full text-center">
           {t('search.ask.empty.title')}
         </AppText>

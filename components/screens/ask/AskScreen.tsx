@@ -39,12 +39,14 @@ export function AskScreen({ route }: ScreenProps<'Ask'>): ReactElement {
   return (
     <Screen edges={['top']}>
       <StackHeader title={t('search.ask.title')} />
-      <View className="flex-row flex-wrap justify-center gap-x-2 px-4">
-        <Chip
-          label={group?.name ?? t('search.ask.thisGroup')}
-          isSelected={!isAllGroups}
-          onPress={() => setIsAllGroups(false)}
-        />
+      <View className="flex-row justify-center gap-2 px-4 pt-1">
+        <View className="shrink">
+          <Chip
+            label={group?.name ?? t('search.ask.thisGroup')}
+            isSelected={!isAllGroups}
+            onPress={() => setIsAllGroups(false)}
+          />
+        </View>
         <Chip
           label={t('search.ask.allGroups')}
           isSelected={isAllGroups}

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { searchQuerySchema, type SearchRequest, type SearchResult } from '~/api/model/search';
+import { KeyboardSpacer } from '~/components/ui/KeyboardSpacer';
 import { ListSkeleton } from '~/components/ui/ListSkeleton';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { StateView } from '~/components/ui/StateView';
@@ -93,23 +95,25 @@ export function SearchResults({
   const { t } = useTranslation();
   const queryError = useValidator(searchQuerySchema)(query);
 
-  if (queryError) {
-    return (
-      <StateView
-        illustration="search"
-        title={t('search.tooLong')}
-        description={queryError}
-        secondaryAction={{ label: t('search.clear'), onPress: onClear }}
-      />
-    );
-  }
   return (
-    <SearchResultList
-      key={groupId}
-      groupId={groupId}
-      query={query.trim()}
-      filter={filter}
-      onClear={onClear}
-    />
+    <View className="flex-1">
+      {queryError ? (
+        <StateView
+          illustration="search"
+          title={t('search.tooLong')}
+          description={queryError}
+          secondaryAction={{ label: t('search.clear'), onPress: onClear }}
+        />
+      ) : (
+        <SearchResultList
+          key={groupId}
+          groupId={groupId}
+          query={query.trim()}
+          filter={filter}
+          onClear={onClear}
+        />
+      )}
+      <KeyboardSpacer />
+    </View>
   );
 }

@@ -155,20 +155,34 @@ describe('paging', () => {
   });
 });
 
-describe('a document with more n-grams than an index record holds', () => {
-  const words = range(MAX_TOKEN_COUNT).map((index) =>
+/** Returns a transcript with `wordCount` distinct bigrams of 200 distinct syllables. */
+function createVariedTranscript(wordCount: number) {
+  const words = range(wordCount).map((index) =>
     String.fromCharCode(0xac00 + (index % 200), 0xac00 + Math.floor(index / 200))
   );
+  return chunk(words, 500).map((lineWords) => ({ text: '가', translation: lineWords.join(' ') }));
+}
+
+describe('a document with MAX_TOKEN_COUNT n-grams', () => {
+  it('stores every token', async () => {
+    const transcript = createVariedTranscript(MAX_TOKEN_COUNT - 200);
+    const documentKey = await addDocument(await createMembership(), { title: '가', transcript });
+
+    const { tokens } = (await listIndexRecords(documentKey)).find((record) => record.tokens);
+
+    expect(Object.keys(tokens)).toHaveLength(MAX_TOKEN_COUNT);
+  });
+});
+
+describe('a document with more than MAX_TOKEN_COUNT n-grams', () => {
   let member;
   let documentKey;
 
   beforeAll(async () => {
     member = await createMembership();
-    const transcript = chunk(words, 500).map((lineWords) => ({
-      text: '네.',
-      translation: lineWords.join(' '),
-    }));
-    documentKey = await addDocument(member, { transcript });
+    documentKey = await addDocument(member, {
+      transcript: createVariedTranscript(MAX_TOKEN_COUNT),
+    });
   });
 
   it('stores no tokens', async () => {
@@ -178,7 +192,7 @@ describe('a document with more n-grams than an index record holds', () => {
   });
 
   it('is found by a word that it contains', async () => {
-    expect(await searchIds(member, words.at(-1))).toEqual([documentKey.documentId]);
+    expect(await searchIds(member, '가각')).toEqual([documentKey.documentId]);
   });
 
   it('is not found by another word', async () => {
