@@ -61,7 +61,11 @@ function listPlugins(assetDirectory: string): ExpoConfig['plugins'] {
     ['expo-localization', { supportedLocales: ['ko', 'en'] }],
     [
       'expo-notifications',
-      { icon: `${assetDirectory}/notification-icon.png`, color: COLORS.accent },
+      {
+        icon: `${assetDirectory}/notification-icon.png`,
+        color: COLORS.accent,
+        defaultChannel: 'default',
+      },
     ],
     'expo-secure-store',
     [
