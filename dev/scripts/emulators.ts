@@ -1,9 +1,18 @@
-import { execSync } from 'node:child_process';
+import { type BuildOptions, context } from 'esbuild';
 
 import { DEV_PROJECT_ID } from '../config';
 import { runCommand } from './runCommand';
 
 const DEFAULT_CONFIG_PATH = 'firebase.dev.json';
+
+const FUNCTIONS_BUILD_OPTIONS: BuildOptions = {
+  entryPoints: ['dev/functions/index.ts'],
+  outfile: 'dev/functions/dist/index.js',
+  platform: 'node',
+  bundle: true,
+  // The emulator patches these two. Bundling the other packages shortens each cold start.
+  external: ['firebase-admin', 'firebase-functions'],
+};
 
 const EMULATOR_ENVIRONMENT = {
   // In seconds. Loading the functions on two busy cores can exceed the default of 10.
@@ -42,9 +51,13 @@ export function runWithFirestore(script: string): Promise<number> {
  */
 export async function runWithBackend(
   script: string,
-  configPath = DEFAULT_CONFIG_PATH
+  { configPath = DEFAULT_CONFIG_PATH, shouldWatch = false } = {}
 ): Promise<number> {
-  execSync('npm run --silent build:dev-functions', { stdio: 'inherit' });
+  const functionsBuild = await context(FUNCTIONS_BUILD_OPTIONS);
+  await functionsBuild.rebuild();
+  if (shouldWatch) {
+    await functionsBuild.watch();
+  }
   await import('../mediaServer');
   return execEmulators(script, ['auth', 'firestore', 'functions'], configPath);
 }

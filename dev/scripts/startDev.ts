@@ -37,11 +37,11 @@ function startDev({ phone = false }): Promise<number> {
   }
   if (!phone) {
     delete process.env.DEV_HOST;
-    return runWithBackend(DEV_SCRIPT);
+    return runWithBackend(DEV_SCRIPT, { shouldWatch: true });
   }
   process.env.DEV_HOST ||= findLanAddress();
   writePhoneConfig();
-  return runWithBackend(DEV_SCRIPT, PHONE_CONFIG_PATH);
+  return runWithBackend(DEV_SCRIPT, { shouldWatch: true, configPath: PHONE_CONFIG_PATH });
 }
 
 const { values: options } = parseArgs({ options: { phone: { type: 'boolean' } } });

@@ -19,7 +19,6 @@ console.log(`
 
 const { result } = concurrently(
   [
-    { name: 'functions', command: 'npm run --silent build:dev-functions -- --watch=forever' },
     {
       name: 'scheduler',
       command: 'tsx watch --clear-screen=false dev/functions/startScheduler.ts',
