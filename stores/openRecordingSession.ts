@@ -1,10 +1,9 @@
-import { getCalendars } from 'expo-localization';
-
 import { createRecordingService } from '~/api/service/recordings';
 import { createFirestoreListener } from '~/database/createFirestoreListener';
 import type { EncryptedStorage } from '~/database/EncryptedStorage';
 import { i18n } from '~/locales/i18n';
 import { generateId } from '~/platform/backend';
+import { getTimeZone } from '~/platform/getTimeZone';
 import { createMediaStore } from '~/platform/media/createMediaStore';
 import { createRecordingSession, type RecordingSession } from '~/recording/createRecordingSession';
 
@@ -28,7 +27,7 @@ export function openRecordingSession(
     recordingService: createRecordingService(backend, listenToQuery),
     localNotifications,
     i18n,
-    getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+    getTimeZone,
     generateId: () => generateId(backend),
     isOnline: () => networkStore.getState().isOnline,
     reportError,

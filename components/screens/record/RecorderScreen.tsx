@@ -11,6 +11,7 @@ import { IconButton } from '~/components/ui/IconButton';
 import { InlineNotice } from '~/components/ui/InlineNotice';
 import { Screen } from '~/components/ui/Screen';
 import { ScreenHeader } from '~/components/ui/ScreenHeader';
+import { useIsLargeText } from '~/components/ui/theme/useIsLargeText';
 import { useConfirm } from '~/components/ui/useConfirm';
 import { useActiveRecording, useRecorder, useStoppedRecording } from '~/hooks/useRecorder';
 import { useIsOnline } from '~/hooks/useRuntime';
@@ -33,6 +34,7 @@ interface RecorderContentProps {
 function RecorderContent({ status, options }: RecorderContentProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const waveformHeight = useIsLargeText() ? 36 : 88;
   const isAudioParsable = useActiveRecording((recording) => recording.isAudioParsable);
   const isCapturing = isCapturingStatus(status);
   const { language, translateTo } = options;
@@ -52,7 +54,10 @@ function RecorderContent({ status, options }: RecorderContentProps): ReactElemen
           </View>
         </View>
         <RecorderNotices status={status} />
-        <Waveform height={hasCaptions ? 96 : 168} isActive={isCapturing} />
+        <Waveform
+          height={hasCaptions ? waveformHeight : 2 * waveformHeight}
+          isActive={isCapturing}
+        />
         <RecorderBookmarks
           emptyText={hasCaptions ? undefined : t('record.recorder.bookmarkHint')}
         />

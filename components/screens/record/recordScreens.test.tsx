@@ -6,6 +6,9 @@ import { retryProcessingCallable } from '~/api/model/recording';
 import { DEFAULT_RECORDING_OPTIONS } from '~/recording/localRecording';
 import { mockCallable, renderApp, TEST_GROUP_ID, TEST_USER_ID } from '~/tests/unit/renderApp';
 
+// The recorder polls on an interval, which must fire only inside `act`.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(button));
