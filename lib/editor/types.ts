@@ -1,0 +1,56 @@
+/** What a part was parsed from, so that an unchanged part is saved exactly as it was. */
+export interface PartSource {
+  text: string;
+  markdown: string;
+  /** The whitespace between the part with `previousId` and this part. */
+  separator: string;
+  previousId: number | null;
+}
+
+/** A piece of the body that has its own input. */
+export interface EditorPart {
+  id: number;
+  /** Plain text, without syntax or escapes. */
+  text: string;
+  /** `null` for a part that the body did not contain. */
+  source: PartSource | null;
+}
+
+export interface TextBlock extends EditorPart {
+  kind: 'text';
+}
+
+/** One line of a list. */
+export interface PointBlock extends EditorPart {
+  kind: 'point';
+  /** The Markdown before the text, such as `- `. */
+  marker: string;
+  timeMs: number | null;
+}
+
+export type EditorBlock = TextBlock | PointBlock;
+
+export interface EditorSection {
+  /** Its id also identifies the section. */
+  heading: EditorPart;
+  blocks: EditorBlock[];
+}
+
+export interface FocusRequest {
+  partId: number;
+  caretIndex: number;
+}
+
+export interface EditorState {
+  title: string;
+  sections: EditorSection[];
+  /** The whitespace after the last part of the body. */
+  trailingWhitespace: string;
+  nextId: number;
+  focusRequest: FocusRequest | null;
+}
+
+export type EditorUpdate = (state: EditorState) => EditorState;
+
+/** -1 moves towards the start of the document, and 1 towards its end. */
+export type MoveOffset = -1 | 1;
