@@ -38,7 +38,7 @@ function formatMissingIndex(index: Index): string {
   }
   return (
     `"indexes" in firestore.indexes.json lacks ${JSON.stringify(index)}\n` +
-    `  For an equality-only collection query, add '${getIndexKey(index)}' to EQUALITY_ONLY_QUERIES instead.`
+    `  For an equality-only collection query, add /^${getIndexKey(index)}$/ to EQUALITY_ONLY_QUERIES instead.`
   );
 }
 

@@ -39,7 +39,7 @@ it('reports an index that is declared in the other direction', () => {
 });
 
 it('accepts a query that is listed as equality-only', () => {
-  expect(findMissingIndexes([compositeIndex], EMPTY_CONFIG, ['tasks: done, dueAt'])).toEqual([]);
+  expect(findMissingIndexes([compositeIndex], EMPTY_CONFIG, [/^tasks: done, dueAt$/])).toEqual([]);
 });
 
 it('accepts a collection-group query that has a field override', () => {

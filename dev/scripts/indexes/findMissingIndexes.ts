@@ -21,18 +21,19 @@ function listDeclaredIndexes({ indexes, fieldOverrides }: IndexConfig): Index[] 
   return [...indexes, ...singleFieldIndexes];
 }
 
-/** `equalityOnlyKeys` holds the `getIndexKey` of each query that needs no composite index. */
+/** `equalityOnlyPatterns` match the `getIndexKey` of each query that needs no composite index. */
 export function findMissingIndexes(
   usedIndexes: Index[],
   config: IndexConfig,
-  equalityOnlyKeys: string[]
+  equalityOnlyPatterns: RegExp[]
 ): Index[] {
   const declaredIndexes = listDeclaredIndexes(config);
   return uniqWith(usedIndexes, isEqual).filter((index) => {
     const isDeclared = declaredIndexes.some((declaredIndex) => isEqual(declaredIndex, index));
     // Automatic single-field indexes exist only in collection scope.
     const usesAutomaticIndexes =
-      index.queryScope === 'COLLECTION' && equalityOnlyKeys.includes(getIndexKey(index));
+      index.queryScope === 'COLLECTION' &&
+      equalityOnlyPatterns.some((pattern) => pattern.test(getIndexKey(index)));
     return !isDeclared && !usesAutomaticIndexes;
   });
 }
