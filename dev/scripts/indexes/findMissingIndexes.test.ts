@@ -38,6 +38,16 @@ it('reports an index that is declared in the other direction', () => {
   expect(findMissingIndexes([descendingIndex], config, [])).toEqual([descendingIndex]);
 });
 
+it('accepts an index that is declared with its array field first', () => {
+  const [filterField, orderField] = descendingIndex.fields;
+  const arrayField = { fieldPath: 'tagIds', arrayConfig: 'CONTAINS' };
+  const usedIndex = { ...descendingIndex, fields: [filterField, arrayField, orderField] };
+  const declaredIndex = { ...descendingIndex, fields: [arrayField, filterField, orderField] };
+  const config = { ...EMPTY_CONFIG, indexes: [declaredIndex] };
+
+  expect(findMissingIndexes([usedIndex], config, [])).toEqual([]);
+});
+
 it('accepts a query that is listed as equality-only', () => {
   expect(findMissingIndexes([compositeIndex], EMPTY_CONFIG, [/^tasks: done, dueAt$/])).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { isEqual, uniqWith } from 'es-toolkit';
+import { isEqual, partition, uniqWith } from 'es-toolkit';
 
 import type { Index, IndexConfig } from './indexSchemas';
 
@@ -8,6 +8,12 @@ export function getIndexKey({ collectionGroup, fields }: Index): string {
     order === 'DESCENDING' ? `${fieldPath} desc` : fieldPath
   );
   return `${collectionGroup}: ${fieldNames.join(', ')}`;
+}
+
+/** The array field may be at any position among the filtered fields, which precede the last one. */
+function normalizeIndex(index: Index): Index {
+  const leadingFields = partition(index.fields.slice(0, -1), (field) => 'arrayConfig' in field);
+  return { ...index, fields: [...leadingFields.flat(), ...index.fields.slice(-1)] };
 }
 
 function listDeclaredIndexes({ indexes, fieldOverrides }: IndexConfig): Index[] {
@@ -27,9 +33,11 @@ export function findMissingIndexes(
   config: IndexConfig,
   equalityOnlyPatterns: RegExp[]
 ): Index[] {
-  const declaredIndexes = listDeclaredIndexes(config);
+  const declaredIndexes = listDeclaredIndexes(config).map(normalizeIndex);
   return uniqWith(usedIndexes, isEqual).filter((index) => {
-    const isDeclared = declaredIndexes.some((declaredIndex) => isEqual(declaredIndex, index));
+    const isDeclared = declaredIndexes.some((declaredIndex) =>
+      isEqual(declaredIndex, normalizeIndex(index))
+    );
     // Automatic single-field indexes exist only in collection scope.
     const usesAutomaticIndexes =
       index.queryScope === 'COLLECTION' &&
