@@ -1,8 +1,8 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
+import type { GroupDocument } from '~/api/model/document';
 import type { Task, TaskChanges, TaskInput, TaskKey } from '~/api/model/task';
 import type { TranscriptSegment } from '~/api/model/transcript';
-import type { GroupDocument } from '~/api/model/document';
 import { getDocumentQuery } from '~/api/service/documents';
 import {
   createTaskMutation,

@@ -19,6 +19,7 @@ import {
   runScheduler,
   tapNotification,
 } from './support/notifications';
+import { pressButton } from './support/pressButton';
 import { installClock } from './support/recorder';
 import { swipeLeft } from './support/swipeLeft';
 
@@ -30,10 +31,6 @@ async function createTeam() {
   const minsu = await createTestUser({ displayName: 'Minsu' });
   const { groupId } = await createTestGroup({ admin: emma, members: [minsu], name: GROUP_NAME });
   return { groupId, emma, minsu };
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 async function openTasks(page: Page) {
@@ -151,6 +148,27 @@ test('a task that is created and completed offline syncs after a restart', async
   ]);
 });
 
+test('Task detail shows a change from the list when it is reopened offline', async ({
+  openApp,
+}) => {
+  const { groupId, minsu } = await createTeam();
+  await writeTask({ groupId, ownerId: minsu.userId });
+  const page = await openApp(minsu);
+  await openTasks(page);
+  await pressButton(page, TASK_TITLE);
+  await expect(page.getByRole('heading', { name: TASK_TITLE })).toBeVisible();
+  await pressButton(page, 'Back');
+  await page.getByRole('checkbox', { name: TASK_TITLE }).click();
+  await expect(page.getByRole('heading', { name: 'Done' })).toBeVisible();
+  await expect(page.getByText('Pending')).toBeHidden();
+
+  await setOffline(page, true);
+  await pressButton(page, TASK_TITLE);
+
+  await expect(page.getByRole('heading', { name: TASK_TITLE })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: TASK_TITLE })).toBeChecked();
+});
+
 test('a swipe deletes a task on the server once Undo has expired', async ({ openApp }) => {
   const { groupId, minsu } = await createTeam();
   const task = await writeTask({ groupId, ownerId: minsu.userId });
@@ -170,16 +188,14 @@ test('a phone in Los Angeles shows 08:00 Seoul time on the previous day', async 
   const timezoneId = 'America/Los_Angeles';
   const nextMonth = addMonths(TZDate.tz(timezoneId), 1);
   const dayKey = format(nextMonth, 'yyyy-MM-20');
-  await adminFirestore
-    .collection(`groups/${groupId}/events`)
-    .add(
-      createEventFields({
-        groupId,
-        createdBy: minsu.userId,
-        startAt: `${dayKey}T08:00+09:00`,
-        endAt: `${dayKey}T09:00+09:00`,
-      })
-    );
+  await adminFirestore.collection(`groups/${groupId}/events`).add(
+    createEventFields({
+      groupId,
+      createdBy: minsu.userId,
+      startAt: `${dayKey}T08:00+09:00`,
+      endAt: `${dayKey}T09:00+09:00`,
+    })
+  );
   const page = await openApp(minsu);
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setTimezoneOverride', { timezoneId });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns';
 
 import { pickDateTime } from '../e2e/support/dateTimeField';
+import { pressButton } from '../e2e/support/pressButton';
 import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';
 import { captureScreen, expect, setOffline, test } from './support/fixtures';
@@ -18,10 +19,6 @@ const SEEDED_TITLES = {
     event: 'Launch offsite',
   },
 };
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 /** The list renders a row only when it is near the viewport. */
 async function scrollToButton(page: Page, name: string) {

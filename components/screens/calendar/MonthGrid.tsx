@@ -9,8 +9,8 @@ import { AppText } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
 import { IconButton } from '~/components/ui/IconButton';
 import { SCREEN_GUTTER } from '~/components/ui/theme/layout';
-import type { EntriesByDay } from '~/lib/calendar/calendarEntries';
 import { useDateFormatter } from '~/hooks/useDateFormatter';
+import type { EntriesByDay } from '~/lib/calendar/calendarEntries';
 import { getDayInOtherMonth, getDayKey, getMonthRange, parseDayKey } from '~/lib/calendar/days';
 
 import { CalendarDay } from './CalendarDay';

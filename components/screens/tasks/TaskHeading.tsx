@@ -25,7 +25,14 @@ export function TaskHeading({ task, isPending }: TaskHeadingProps): ReactElement
   return (
     <Card className="flex-row items-center gap-2">
       <View className="flex-1 gap-2">
-        <TaskTitle task={task} role="heading" variant="header" weight="semibold" selectable />
+        <TaskTitle
+          task={task}
+          role="heading"
+          variant="header"
+          weight="semibold"
+          maxScale={1.7}
+          selectable
+        />
         <View className="flex-row flex-wrap items-center gap-2">
           <GroupLabel groupId={task.groupId} />
           {task.done && <Badge tone="success" label={t('tasks.sections.done')} />}
