@@ -1,5 +1,4 @@
 import { max } from 'date-fns';
-import { orderBy, unionBy } from 'es-toolkit';
 
 import { matchesNotificationFilter, type NotificationRecord } from '~/api/model/notification';
 import {
@@ -14,15 +13,15 @@ import { useSession } from './useSession';
 
 const PAGE_SIZE = 30;
 
-/** Until the server answers, `data` adds the bell's unread records to the cached page. */
+/** The bell's query is always live, so it can hold newer records than the cached page. */
 export function useNotifications(): PagedQueryResult<NotificationRecord> {
   const result = usePagedQuery(getNotificationsQuery(useSession().userId), PAGE_SIZE);
-  const unreadRecords = useUnreadNotifications();
-  if (result.isSynced || unreadRecords.length === 0) {
-    return result;
-  }
-  const records = unionBy(unreadRecords, result.data ?? [], ({ id }) => id);
-  return { ...result, data: orderBy(records, ['createdAt'], ['desc']) };
+  const pageRecords = result.data ?? [];
+  const newestCreatedAt = pageRecords[0]?.createdAt ?? new Date(0);
+  const newerRecords = useUnreadNotifications().filter(
+    ({ createdAt }) => createdAt > newestCreatedAt
+  );
+  return newerRecords.length > 0 ? { ...result, data: [...newerRecords, ...pageRecords] } : result;
 }
 
 export function useUnreadNotifications(): NotificationRecord[] {

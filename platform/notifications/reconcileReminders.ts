@@ -3,7 +3,7 @@ import { partition, sortBy } from 'es-toolkit';
 import type { LocalNotifications } from './types';
 
 /** iOS keeps 64 scheduled notifications for an app. The rest are left for the recorder. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 const ID_PREFIX = 'reminder.';
 
@@ -43,10 +43,8 @@ export async function reconcileReminders(
     reminders,
     ({ remindAt }) => remindAt <= now
   );
-  const nearestReminders = sortBy(upcomingReminders, ['remindAt']).slice(
-    0,
-    MAX_REMINDER_COUNT - unloadedIds.length
-  );
+  const availableCount = Math.max(0, MAX_REMINDER_COUNT - unloadedIds.length);
+  const nearestReminders = sortBy(upcomingReminders, ['remindAt']).slice(0, availableCount);
 
   // Without permission for exact alarms, Android can still be holding a past reminder.
   const retainedIds = new Set([...pastReminders, ...nearestReminders].map(getReminderId));

@@ -4,14 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { NotificationRecord } from '~/api/model/notification';
-import { InlineNotice } from '~/components/ui/InlineNotice';
-import { ListSkeleton } from '~/components/ui/ListSkeleton';
+import { NextPageStatus } from '~/components/shared/NextPageStatus';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { LIST_CONTENT_STYLE } from '~/components/ui/theme/layout';
 import { useDayFormatter } from '~/hooks/useDayFormatter';
 import { useNow } from '~/hooks/useNow';
 import type { PagedQueryResult } from '~/hooks/usePagedQuery';
-import { useIsOnline } from '~/hooks/useRuntime';
 
 import { NotificationRow } from './NotificationRow';
 import { PermissionNotice } from './PermissionNotice';
@@ -26,7 +24,6 @@ export function NotificationList({
   result: PagedQueryResult<NotificationRecord>;
 }): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const formatDay = useDayFormatter(useNow());
   const openNotification = useOpenNotification();
   const recordsByDay = groupBy(result.data ?? [], ({ createdAt }) =>
@@ -36,11 +33,6 @@ export function NotificationList({
     day,
     ...records,
   ]);
-  const nextPageStatus = isOnline ? (
-    <ListSkeleton rowCount={1} />
-  ) : (
-    <InlineNotice tone="info" message={t('notifications.olderNeedNetwork')} />
-  );
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     return typeof item === 'string' ? (
@@ -57,7 +49,9 @@ export function NotificationList({
       getItemType={(item) => typeof item}
       renderItem={renderItem}
       ListHeaderComponent={<PermissionNotice purpose="pushes" className="mb-3" />}
-      ListFooterComponent={result.hasMore ? nextPageStatus : null}
+      ListFooterComponent={
+        <NextPageStatus result={result} offlineMessage={t('notifications.olderNeedNetwork')} />
+      }
       onEndReached={result.loadMore}
       // By default FlashList would keep a record that arrives at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}

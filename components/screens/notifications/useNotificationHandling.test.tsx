@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addHours } from 'date-fns';
 import { AppState, Platform } from 'react-native';
 
@@ -123,8 +123,8 @@ describe('a push in the foreground', () => {
     ['shows a chat banner on another tab', 'Board', CHAT_TARGET, true],
     ["shows another group's chat banner", 'Chat', { ...CHAT_TARGET, groupId: 'club' }, true],
     ['shows a task banner over the chat', 'Chat', TASK_TARGET, true],
-  ])('%s', async (_description, screen, target, expectedVisibility) => {
-    await launchApp({ route: 'GroupHome', params: { groupId, screen } });
+  ])('%s', async (_description, tabName, target, expectedVisibility) => {
+    await launchApp({ route: 'GroupHome', params: { groupId, screen: tabName } });
 
     expect(await emitForegroundNotification(target)).toBe(expectedVisibility);
   });
@@ -174,11 +174,16 @@ describe('device registration', () => {
 });
 
 describe('sign-out', () => {
+  /** `fireEvent` returns the handler's promise, so this resolves when sign-out has completed. */
+  function signOut() {
+    return act(async () => fireEvent.press(screen.getByRole('button', { name: 'End session' })));
+  }
+
   it('unregisters the token on the server', async () => {
     const unregisterDevice = mockCallable(unregisterDeviceCallable);
     await launchApp();
 
-    await pressControl('End session');
+    await signOut();
 
     expect(unregisterDevice).toHaveBeenCalledWith({ token: 'token-1' });
   });
@@ -187,11 +192,9 @@ describe('sign-out', () => {
     mockCallable(unregisterDeviceCallable, () => new Promise(() => {}));
     const { runtime } = await launchApp();
 
-    await pressControl('End session');
+    await signOut();
 
-    await waitFor(() => expect(runtime.sessionStore.getState().session).toBeNull(), {
-      timeout: 20_000,
-    });
+    expect(runtime.sessionStore.getState().session).toBeNull();
   });
 
   it('invalidates the native token offline, and again on reconnect', async () => {
@@ -201,7 +204,7 @@ describe('sign-out', () => {
       .mockClear()
       .mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
 
-    await pressControl('End session');
+    await signOut();
     await act(async () => services.setIsOnline(true));
 
     expect(unregisterForNotificationsAsync).toHaveBeenCalledTimes(2);

@@ -10,7 +10,9 @@ import {
 import { error as logError } from 'firebase-functions/logger';
 
 import { getEntityPath } from '~/api/model/paths';
+import { runScheduledFunctions } from '~/dev/functions/runScheduledFunctions';
 import { handleEventChange, handleTaskChange } from '~/functions/src/notifications/changeHandlers';
+import { createNotificationFunctions } from '~/functions/src/notifications/createNotificationFunctions';
 import { getScheduleCollection } from '~/functions/src/notifications/scheduledNotifications';
 import { sendDueNotifications } from '~/functions/src/notifications/sendDueNotifications';
 
@@ -219,6 +221,16 @@ describe("the start of Emma's event", () => {
     await runScheduler(addSeconds(SEND_AT, delaySec));
 
     expect(team.getPushes(team.daniel)).toMatchObject([{ body: expectedBody }]);
+  });
+
+  it('is sent by the scheduled function, at the real time', async () => {
+    await writeEvent(addMinutes(new Date(), 20));
+
+    await runScheduledFunctions(
+      createNotificationFunctions({ getPushSender: () => team.pushSender })
+    );
+
+    expect(team.countPushes()).toEqual([1, 1, 1]);
   });
 
   it('is sent only at the new time when it is moved', async () => {

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InlineNotice } from '~/components/ui/InlineNotice';
+import { ListSkeleton } from '~/components/ui/ListSkeleton';
+import type { PagedQueryResult } from '~/hooks/usePagedQuery';
+import { useIsOnline } from '~/hooks/useRuntime';
+import { useSession } from '~/hooks/useSession';
+
+interface NextPageStatusProps {
+  result: Pick<PagedQueryResult<unknown>, 'hasMore' | 'error'>;
+  offlineMessage: string;
+}
+
+/** The footer of a paged list: the next page's failed, offline or loading state. */
+export function NextPageStatus({
+  result: { hasMore, error },
+  offlineMessage,
+}: NextPageStatusProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { queryCache } = useSession();
+  const isOnline = useIsOnline();
+
+  if (error) {
+    const action = { label: t('common.retry'), onPress: () => queryCache.retryFailedQueries() };
+    return <InlineNotice tone="error" message={t(`errors.${error.code}`)} action={action} />;
+  }
+  if (!hasMore) {
+    return null;
+  }
+  return isOnline ? (
+    <ListSkeleton rowCount={1} />
+  ) : (
+    <InlineNotice tone="info" message={offlineMessage} />
+  );
+}
