@@ -16,11 +16,6 @@ export const sync: typeof korean = {
     title: 'Something went wrong',
     description: 'Your recordings and saved changes are still on this phone.',
   },
-  discardInput: {
-    title: 'Discard what you typed?',
-    message: "Anything you haven't saved will be lost.",
-    keepEditing: 'Keep editing',
-  },
   refused: {
     title: 'Unsaved changes',
     banner_one: "{{count}} change couldn't be saved",

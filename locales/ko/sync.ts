@@ -14,11 +14,6 @@ export const sync = {
     title: '문제가 생겼어요',
     description: '녹음과 저장한 내용은 이 휴대폰에 그대로 있어요.',
   },
-  discardInput: {
-    title: '작성 중인 내용을 버릴까요?',
-    message: '저장하지 않은 내용은 사라져요.',
-    keepEditing: '계속 쓰기',
-  },
   refused: {
     title: '저장하지 못한 내용',
     banner_one: '저장하지 못한 내용이 {{count}}개 있어요',

@@ -1,5 +1,6 @@
 import { createStorageServices } from './createStorageServices';
 import { MemoryFileStore } from './MemoryFileStore';
+import { TestAudioOutput } from './TestAudioOutput';
 import { TestMicrophone } from './TestMicrophone';
 
 export const TEST_USER_ID = 'jiwoo';
@@ -43,14 +44,26 @@ export function createTestServices({ isOnline = true, isSignedIn = true } = {}) 
       setHiddenInAppSwitcher: jest.fn(async () => {}),
     },
     localNotifications: {
-      getPermission: jest.fn(async () => 'granted'),
+      configureNotifications: jest.fn(async () => {}),
+      subscribeToPermission: jest.fn((onChange) => {
+        onChange('granted');
+        return () => {};
+      }),
       requestPermission: jest.fn(async () => 'granted'),
       scheduleNotification: jest.fn(async () => {}),
       cancelNotification: jest.fn(async () => {}),
       clearNotifications: jest.fn(async () => {}),
-      listScheduledNotifications: jest.fn(async () => []),
+      listScheduledIds: jest.fn(async () => []),
       onTap: jest.fn(() => () => {}),
     },
+    audioOutput: new TestAudioOutput(),
+    pushGateway: {
+      registerDevice: jest.fn(() => new Promise(() => {})),
+      invalidateToken: jest.fn(async () => {}),
+      onReceive: jest.fn(() => () => {}),
+    },
+    filePicker: { pickFile: jest.fn(async () => null) },
+    pdfExporter: { sharePdf: jest.fn(async () => {}) },
     DateTimePicker: jest.fn(() => null),
     connectBackend: () => ({ auth: createFakeAuth(user), firestore: {}, functions: {} }),
     openSystemSettings: jest.fn(async () => {}),

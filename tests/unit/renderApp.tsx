@@ -59,6 +59,7 @@ export async function renderApp({
   role,
   isOnline,
   services: serviceOverrides,
+  children,
 } = {}) {
   setServerDocuments({ ...createBaseDocuments(role), ...documents });
   const services = { ...createTestServices({ isOnline }), ...serviceOverrides };
@@ -82,6 +83,7 @@ export async function renderApp({
           <RecordingBarLayout>
             <AppStack />
           </RecordingBarLayout>
+          {children}
         </NavigationContainer>
       </SessionContext>
     </RuntimeProvider>

@@ -15,6 +15,7 @@ import { StateView } from '~/components/ui/StateView';
 import { useGroups } from '~/hooks/useGroups';
 import type { ScreenProps } from '~/navigation/routes';
 
+import { RestoreRemindersNotice } from '../notifications/RestoreRemindersNotice';
 import { UnsentRecordings } from '../record/UnsentRecordings';
 import { TaskSummaryCard } from '../tasks/TaskSummaryCard';
 import { GroupCard } from './GroupCard';
@@ -48,6 +49,7 @@ export function GroupListScreen({ navigation }: ScreenProps<'GroupList'>): React
               />
             ) : (
               <>
+                <RestoreRemindersNotice />
                 <TaskSummaryCard />
                 <SectionHeader title={t('groups.yourGroups')} />
                 {groups.map((group) => (

@@ -1,6 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createGroupCallable, joinGroupCallable } from '~/api/model/group';
+import { pressControl } from '~/tests/unit/pressControl';
 import {
   mockCallable,
   renderApp,
@@ -10,10 +11,6 @@ import {
 } from '~/tests/unit/renderApp';
 
 const OWN_MEMBER_PATH = `groups/${TEST_GROUP_ID}/members/${TEST_USER_ID}`;
-
-function pressButton(name) {
-  return fireEventAsync.press(screen.getByRole('button', { name }));
-}
 
 describe('Group list', () => {
   it("shows a group's type and size", async () => {
@@ -35,7 +32,7 @@ describe('Create group', () => {
     await renderApp({ route: 'CreateGroup' });
 
     await fireEventAsync.changeText(screen.getByLabelText('Group name'), '가'.repeat(61));
-    await pressButton('Create');
+    await pressControl('Create');
 
     expect(await screen.findByText('Use at most 60 characters.')).toBeOnTheScreen();
     expect(createGroup).not.toHaveBeenCalled();
@@ -46,7 +43,7 @@ describe('Create group', () => {
     await renderApp({ route: 'CreateGroup' });
 
     await fireEventAsync.changeText(screen.getByLabelText('Group name'), 'Riders');
-    await pressButton('Create');
+    await pressControl('Create');
 
     expect(await screen.findByText(/Couldn't reach the server/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Riders');
@@ -56,9 +53,9 @@ describe('Create group', () => {
     await renderApp({ route: 'CreateGroup' });
 
     await fireEventAsync.changeText(screen.getByLabelText('Group name'), 'Riders');
-    await pressButton('Close');
+    await pressControl('Close');
 
-    expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('is disabled offline', async () => {
@@ -73,7 +70,7 @@ describe('Join group', () => {
     const joinGroup = mockCallable(joinGroupCallable, () => ({ groupId: TEST_GROUP_ID }));
     await renderApp({ route: 'JoinGroup', params: { inviteCode: 'abcd-2345' } });
 
-    await pressButton('Join');
+    await pressControl('Join');
 
     expect(joinGroup).toHaveBeenCalledWith({ inviteCode: 'ABCD2345' });
   });

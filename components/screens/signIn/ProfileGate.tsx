@@ -7,7 +7,7 @@ import { Screen } from '~/components/ui/Screen';
 import { ScreenHeader } from '~/components/ui/ScreenHeader';
 import { StateView } from '~/components/ui/StateView';
 import { useProfile } from '~/hooks/useProfile';
-import { useRuntime } from '~/hooks/useRuntime';
+import { useSignOut } from '~/hooks/useSignOut';
 
 import { DisplayNameScreen } from './DisplayNameScreen';
 
@@ -15,7 +15,7 @@ import { DisplayNameScreen } from './DisplayNameScreen';
 export function ProfileGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
-  const signOut = useToastAction(useRuntime().sessionStore.getState().endSession);
+  const signOut = useToastAction(useSignOut().signOut);
 
   if (profile.data) {
     return profile.data.displayName === null ? <DisplayNameScreen /> : children;

@@ -1,0 +1,34 @@
+import { act, screen } from '@testing-library/react-native';
+import { updateDoc } from 'firebase/firestore';
+
+import { updateProfileMutation } from '~/api/service/profile';
+import { pressControl } from '~/tests/unit/pressControl';
+import { renderApp, TEST_USER_ID } from '~/tests/unit/renderApp';
+
+beforeEach(async () => {
+  updateDoc.mockRejectedValueOnce({ code: 'permission-denied' });
+  const { session } = await renderApp();
+  const payload = { userId: TEST_USER_ID, changes: { displayName: 'Refused name' } };
+  await act(() => session.outbox.enqueueMutation(updateProfileMutation, payload));
+  await pressControl("1 change couldn't be saved");
+});
+
+it("shows the error with the user's text", () => {
+  expect(screen.getByText("You don't have permission to do this.")).toBeOnTheScreen();
+  expect(screen.getByText('Refused name')).toBeOnTheScreen();
+});
+
+it('removes a change that succeeds on retry', async () => {
+  updateDoc.mockResolvedValueOnce();
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Nothing left to review')).toBeOnTheScreen();
+});
+
+it('keeps a change when its discard is cancelled', async () => {
+  await pressControl('Discard');
+  await pressControl('Cancel');
+
+  expect(screen.getByText('Refused name')).toBeOnTheScreen();
+});
