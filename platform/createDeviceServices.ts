@@ -7,10 +7,13 @@ import { deviceAudioOutput } from './audioOutput/deviceAudioOutput';
 import { connectFirebase } from './connectFirebase';
 import { DeviceDateTimePicker } from './dateTimePicker/DeviceDateTimePicker';
 import { getFirebaseOptions } from './environment';
+import { deviceFilePicker } from './filePicker/deviceFilePicker';
 import { deviceFileStore } from './files/deviceFileStore';
 import { deviceMicrophone } from './microphone/deviceMicrophone';
 import { deviceNetworkMonitor } from './network/deviceNetworkMonitor';
 import { deviceLocalNotifications } from './notifications/deviceLocalNotifications';
+import { devicePushGateway } from './notifications/devicePushGateway';
+import { devicePdfExporter } from './pdf/devicePdfExporter';
 import { deviceScreenLock } from './screenLock/deviceScreenLock';
 import type { AppServices } from './services';
 import { deviceSharing } from './sharing/deviceSharing';
@@ -29,6 +32,9 @@ export function createDeviceServices(): AppServices {
     screenLock: deviceScreenLock,
     localNotifications: deviceLocalNotifications,
     audioOutput: deviceAudioOutput,
+    pushGateway: devicePushGateway,
+    filePicker: deviceFilePicker,
+    pdfExporter: devicePdfExporter,
     DateTimePicker: DeviceDateTimePicker,
     connectBackend: (authStorage) =>
       connectFirebase(getFirebaseOptions(), getReactNativePersistence(authStorage)),

@@ -11,6 +11,7 @@ import { createNetworkStore, subscribeToReconnect } from './networkStore';
 import type { SessionDependencies } from './openSession';
 import { loadPreferencesStore, type PreferencesState } from './preferencesStore';
 import { loadSessionStore, type SessionState } from './sessionStore';
+import { subscribeTokenInvalidation } from './subscribeTokenInvalidation';
 
 /** The services and stores that exist from launch, whether or not a user is signed in. */
 export interface Runtime extends SessionDependencies {
@@ -40,5 +41,6 @@ export async function startRuntime(services: AppServices): Promise<Runtime> {
 
   const dependencies = { services, backend, networkStore };
   const sessionStore = await loadSessionStore(deviceStorage, dependencies);
+  subscribeTokenInvalidation(sessionStore, dependencies);
   return { ...dependencies, preferencesStore, sessionStore };
 }

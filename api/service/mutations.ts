@@ -1,6 +1,7 @@
 import type { MutationDefinition } from '~/database/mutation';
 
 import { EVENT_MUTATIONS } from './events';
+import { markNotificationsReadMutation } from './notifications';
 import { POST_MUTATIONS } from './posts';
 import { updateProfileMutation } from './profile';
 import { STUDY_MUTATIONS } from './study';
@@ -10,6 +11,7 @@ import { VERSION_MUTATIONS } from './versions';
 /** Every mutation that the outbox can queue and restore after a restart. */
 export const MUTATIONS: MutationDefinition[] = [
   updateProfileMutation,
+  markNotificationsReadMutation,
   ...VERSION_MUTATIONS,
   ...TASK_MUTATIONS,
   ...EVENT_MUTATIONS,

@@ -41,6 +41,7 @@ export function SegmentedControl<Value extends string | number>({
                 isSelected ? 'bg-toolbar' : 'bg-transparent'
               )}>
               <AppText
+                maxScale={1.5}
                 weight={isSelected ? 'semibold' : 'regular'}
                 color={isSelected ? 'foreground' : 'muted'}
                 className="text-center">

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import type { ZodType } from 'zod';
 
+import { getValidationMessage } from '~/locales/getValidationMessage';
+
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { TextField } from './TextField';
-import { useConfirm } from './useConfirm';
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 interface TextPromptSheetProps {
   isVisible: boolean;
@@ -36,7 +38,7 @@ export function TextPromptSheet({
   ...fieldProps
 }: TextPromptSheetProps): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -49,7 +51,7 @@ export function TextPromptSheet({
   }
 
   async function submitText(): Promise<void> {
-    const result = schema.safeParse(text);
+    const result = schema.safeParse(text, { error: (issue) => getValidationMessage(issue, t) });
     setErrorMessage(result.error?.issues[0]?.message);
     if (!result.success || isSubmitting) {
       return;
@@ -66,15 +68,7 @@ export function TextPromptSheet({
   }
 
   async function requestClose(): Promise<void> {
-    const canClose =
-      text === initialValue ||
-      (await confirm({
-        title: t('ui.discardTitle'),
-        message: t('ui.discardMessage'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('ui.keepEditing'),
-        isDestructive: true,
-      }));
+    const canClose = text === initialValue || (await confirmDiscard());
     if (canClose) {
       onClose();
     }

@@ -6,6 +6,7 @@ import { App } from '~/App';
 
 import { createDevServices } from './createDevServices';
 import { DevMenu } from './DevMenu';
+import { NotificationBanners } from './NotificationBanners';
 
 const services = createDevServices();
 
@@ -13,6 +14,7 @@ export function DevApp(): ReactElement {
   return (
     <App services={services}>
       <DevMenu />
+      <NotificationBanners />
     </App>
   );
 }

@@ -15,6 +15,7 @@ import { useRuntime } from '~/hooks/useRuntime';
 
 import { createEmulatorToken, TEST_LOGINS } from '../testLogins';
 import { type DevSettings, devSettingsStore } from './devSettings';
+import { EmitPushRow } from './EmitPushRow';
 import { SignInCodeLookup } from './SignInCodeLookup';
 
 const IS_BROWSER = Platform.OS === 'web';
@@ -75,6 +76,7 @@ export function DevMenu(): ReactElement {
               onValueChange={(isChecked) => devSettingsStore.setState({ [setting]: isChecked })}
             />
           ))}
+          <EmitPushRow onEmitted={() => setIsVisible(false)} />
         </ListCard>
         <SectionHeader title="Active stand-ins" />
         <AppText variant="caption" color="muted" className="px-1">

@@ -6,11 +6,14 @@ import type { AppServices } from '~/platform/services';
 import { connectEmulators } from './connectEmulators';
 import { devSettingsStore } from './devSettings';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeFilePicker } from './FakeFilePicker';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeKeychain } from './FakeKeychain';
 import { FakeLocalNotifications } from './FakeLocalNotifications';
 import { FakeMicrophone } from './FakeMicrophone';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
+import { FakePdfExporter } from './FakePdfExporter';
+import { FakePushGateway } from './FakePushGateway';
 import { FakeScreenLock } from './FakeScreenLock';
 import { FakeSharing } from './FakeSharing';
 
@@ -24,6 +27,8 @@ function createBrowserStandIns(): Partial<AppServices> {
     microphone: new FakeMicrophone(fileStore),
     screenLock: new FakeScreenLock(),
     localNotifications: new FakeLocalNotifications(),
+    filePicker: new FakeFilePicker(),
+    pdfExporter: new FakePdfExporter(),
     DateTimePicker: FakeDateTimePicker,
     setNativeTheme: (theme) => {
       document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
@@ -44,6 +49,7 @@ export function createDevServices(): AppServices {
   return {
     ...deviceServices,
     networkMonitor: new FakeNetworkMonitor(),
+    pushGateway: new FakePushGateway(deviceServices.localNotifications),
     connectBackend: connectEmulators,
     reportError: (error) => console.error(error),
   };

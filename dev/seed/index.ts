@@ -10,12 +10,14 @@ import { seedGroups } from './seedGroups';
 import { seedStudy } from './seedStudy';
 import { seedTasks } from './seedTasks';
 import { seedUsers } from './seedUsers';
+import { seedVersions } from './seedVersions';
 
 /** In dependency order. Each step uses fixed ids, so running it again adds no duplicates. */
 const SEED_STEPS = {
   users: seedUsers,
   groups: seedGroups,
   documents: seedDocuments,
+  versions: seedVersions,
   tasks: seedTasks,
   events: seedEvents,
   board: seedBoard,
