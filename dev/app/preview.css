@@ -2,3 +2,9 @@
 textarea {
   field-sizing: content;
 }
+
+/* A covered screen keeps its layout on a phone. Without layout, FlashList mounts every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

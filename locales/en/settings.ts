@@ -56,7 +56,7 @@ export const settings: typeof korean = {
     },
     notifications: {
       title: 'Notifications and crash reports',
-      text: 'Pushes pass through Apple or Google. They can hold names and titles, but never a transcript. Crash reports go to Sentry without your text or your account.',
+      text: 'Pushes pass through Apple or Google. They can hold names, titles and chat messages, but never a transcript. Crash reports go to Sentry without your text or your account.',
     },
     deletion: {
       title: 'Deleting',

@@ -54,7 +54,7 @@ export const settings = {
     },
     notifications: {
       title: '알림과 오류 보고',
-      text: '푸시 알림은 Apple이나 Google을 거치며 이름과 제목이 담길 수 있지만, 녹음한 대화 내용은 담기지 않아요. Sentry로 가는 오류 보고에는 내가 쓴 글이나 계정 정보가 없어요.',
+      text: '푸시 알림은 Apple이나 Google을 거치며 이름, 제목, 채팅 메시지가 담길 수 있지만, 녹음한 대화 내용은 담기지 않아요. Sentry로 가는 오류 보고에는 내가 쓴 글이나 계정 정보가 없어요.',
     },
     deletion: {
       title: '삭제',
