@@ -215,7 +215,7 @@ service cloud.firestore {
                 'mutationId', 'restoredFromVersion', 'createdAt'], [])
               && data.documentId == documentId && data.createdAt == request.time
               && data.version is int && string(data.version) == versionId
-              && isTitle(data.title) && isText(data.body, 100000) && isId(data.mutationId)
+              && isTitle(data.title) && isText(data.body, 60000) && isId(data.mutationId)
               && (data.restoredFromVersion == null || (data.restoredFromVersion is int
                 && data.restoredFromVersion >= 1 && data.restoredFromVersion < data.version));
           }

@@ -14,7 +14,8 @@ export const LIMITS = {
   vocabularyTermLength: 40,
   vocabularyTermCount: 200,
   titleLength: 200,
-  documentBodyLength: 100_000,
+  /** An update event holds the old and the new body, and Firebase drops an event above 512 KB. */
+  documentBodyLength: 60_000,
   speakerNameLength: 60,
   segmentTextLength: 2_000,
   transcriptFileBytes: 2_000_000,
