@@ -8,6 +8,13 @@ import {
   writeIndexedDocument,
 } from '../support/search/writeSearchDocument';
 import { expect, type OpenApp, restartApp, setOffline, test } from './support/fixtures';
+import {
+  installClock,
+  openRecordTab,
+  selectRecordingOption,
+  startRecording,
+  waitForCaptions,
+} from './support/recorder';
 
 const DECISION = 'We decided to hire Hanbit as the agency.';
 
@@ -94,4 +101,27 @@ test('search finds a cached document after a restart offline', async ({ openApp 
   await page.getByRole('searchbox').fill('budg');
 
   await expect(page.getByTestId('search-result')).toHaveText([/Launch plan/]);
+});
+
+test('hides live captions offline and continues them on reconnect', async ({ openApp }) => {
+  const admin = await createTestUser();
+  const group = await createTestGroup({ admin });
+  const page = await openApp(admin);
+  const captions = page.getByTestId('caption');
+  await installClock(page, admin.userId);
+  await openRecordTab(page, group.name);
+  await selectRecordingOption(page, 'Translate to', 'English');
+  await startRecording(page);
+  await waitForCaptions(page, 1);
+  await expect(captions.first(), 'the translation precedes the original').toHaveText(
+    /^[A-Z].*[가-힣]/
+  );
+
+  await setOffline(page, true);
+  await expect(page.getByText('Captions return when you are back online.')).toBeVisible();
+  await expect(captions).toHaveCount(0);
+
+  await setOffline(page, false);
+  await expect(captions.first()).toBeVisible();
+  await waitForCaptions(page, (await captions.count()) + 1);
 });
