@@ -8,3 +8,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* Matches lineBreakStrategyIOS="hangul-word". */
+body {
+  word-break: keep-all;
+}
