@@ -17,6 +17,7 @@ export const errorCodeSchema = z.enum([
   'version-conflict',
   'sign-in-code-incorrect',
   'sign-in-code-expired',
+  'account-disabled',
   'invite-code-unknown',
   'unknown',
 ]);

@@ -21,7 +21,7 @@ export const account: typeof korean = {
     },
     anonymized: {
       title: 'What stays, without your name',
-      text: "Your chat messages, your votes in closed polls, and your versions of other people's documents.",
+      text: "Your chat messages, your votes in closed polls, the tasks and study units you added, your versions of other people's documents, and what you said in their recordings.",
     },
     groups: {
       title: 'Your groups',

@@ -16,6 +16,7 @@ export const errors: typeof korean = {
   'version-conflict': 'Another member changed this document first.',
   'sign-in-code-incorrect': "That code isn't right. Check the e-mail and try again.",
   'sign-in-code-expired': 'That code no longer works. Ask for a new one.',
+  'account-disabled': 'This account is being deleted. You can sign up again in a few minutes.',
   'invite-code-unknown': "No group has this code. Check it with the group's admin.",
   unknown: 'Something went wrong. Try again.',
 };

@@ -14,6 +14,7 @@ export const errors = {
   'version-conflict': '다른 멤버가 먼저 문서를 수정했어요.',
   'sign-in-code-incorrect': '코드가 맞지 않아요. 메일을 다시 확인해 주세요.',
   'sign-in-code-expired': '더 이상 쓸 수 없는 코드예요. 새 코드를 받아 주세요.',
+  'account-disabled': '계정을 삭제하고 있어요. 몇 분 뒤에 다시 가입할 수 있어요.',
   'invite-code-unknown': '이 코드로 참여할 수 있는 그룹이 없어요. 관리자에게 코드를 확인해 주세요.',
   unknown: '문제가 생겼어요. 다시 시도해 주세요.',
 };

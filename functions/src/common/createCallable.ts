@@ -32,6 +32,7 @@ const STATUS_BY_ERROR_CODE: Record<ErrorCode, FunctionsErrorCode> = {
   'version-conflict': 'aborted',
   'sign-in-code-incorrect': 'permission-denied',
   'sign-in-code-expired': 'permission-denied',
+  'account-disabled': 'permission-denied',
   'invite-code-unknown': 'not-found',
   unknown: 'unknown',
 };

@@ -1,6 +1,7 @@
 import { FirebaseAuthError, getAuth, type UserRecord } from 'firebase-admin/auth';
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 
+import { AppError } from '~/api/model/errors';
 import type { InterfaceLanguage } from '~/api/model/language';
 import { getUserPath } from '~/api/model/paths';
 import type { verifySignInCodeCallable } from '~/api/model/signIn';
@@ -41,6 +42,9 @@ export async function verifySignInCode({
 }: RequestOf<typeof verifySignInCodeCallable>): Promise<{ customToken: string }> {
   await consumeSignInCode(email, code);
   const user = await findOrCreateUser(email);
+  if (user.disabled) {
+    throw new AppError('account-disabled', `userId=${user.uid} is disabled`);
+  }
   await ensureProfile(user.uid, language);
   return { customToken: await getAuth().createCustomToken(user.uid) };
 }
