@@ -120,6 +120,12 @@ describe('inline spans', () => {
     expect(getBlocks(text)[0].spans).toEqual([{ text }]);
   });
 
+  it('shows a line with thousands of delimiters as typed', () => {
+    const line = `${'*'.repeat(10_000)}a${'*'.repeat(10_000)}`;
+
+    expect(getTexts(line)).toEqual([line]);
+  });
+
   it('reverses escapeMarkdown', () => {
     const lineArbitrary = fc.string().filter((line) => line.trim() !== '');
 

@@ -7,6 +7,9 @@ const SAFE_URL_PATTERN = /^(?:https?:\/\/|mailto:)/i;
 /** Matches a code span, or an asterisk between digits with the first digit captured. */
 const MULTIPLICATION_PATTERN = /`[^`]*`|(\d)\*(?=\d)/g;
 
+/** The parser's time grows quadratically, and its stack linearly, with a line's delimiter count. */
+const MAX_DELIMITER_COUNT = 200;
+
 export interface InlineSpan {
   text: string;
   isBold?: boolean;
@@ -52,9 +55,13 @@ function escapeMultiplications(markdown: string): string {
   );
 }
 
+function countDelimiters(markdown: string): number {
+  return markdown.replace(/\\.|[^*_[\]`]/g, '').length;
+}
+
 /** Parses the inline syntax of one line. Only a line that has such syntax reaches the parser. */
 export function parseInline(markdown: string): InlineSpan[] {
-  if (!INLINE_SYNTAX_PATTERN.test(markdown)) {
+  if (!INLINE_SYNTAX_PATTERN.test(markdown) || countDelimiters(markdown) > MAX_DELIMITER_COUNT) {
     return markdown === '' ? [] : [{ text: markdown }];
   }
   // As the content of a heading, `markdown` cannot start another block.
