@@ -74,7 +74,7 @@ export const documentDetail: typeof korean = {
     close: 'Close find',
     previous: 'Previous match',
     next: 'Next match',
-    position: '{{matchNumber}} of {{matchCount}}',
+    position: 'Match {{matchNumber}} of {{matchCount}}',
     noMatch: 'No line contains “{{query}}”',
   },
   player: {

@@ -70,7 +70,7 @@ export const documentDetail = {
     close: '찾기 닫기',
     previous: '이전 결과',
     next: '다음 결과',
-    position: '{{matchCount}}개 중 {{matchNumber}}번째',
+    position: '{{matchCount}}개 중 {{matchNumber}}번째 결과',
     noMatch: '‘{{query}}’ 검색 결과가 없어요',
   },
   player: {

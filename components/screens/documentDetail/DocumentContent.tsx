@@ -55,6 +55,7 @@ export function DocumentContent({
   const [reference, setReference] = useState(initialReference);
   const referencedPositionMs = findReferencedPositionMs(segments, reference);
   const firstVisibleIndexRef = useRef(0);
+  const [lastReadIndex, setLastReadIndex] = useState(0);
 
   // An effect, because the position of a line is unknown until the transcript has loaded.
   useEffect(() => {
@@ -62,6 +63,11 @@ export function DocumentContent({
       player.seekTo(referencedPositionMs);
     }
   }, [player, reference, referencedPositionMs]);
+
+  function selectTab(tabName: TabName): void {
+    setLastReadIndex(firstVisibleIndexRef.current);
+    setSelectedTab(tabName);
+  }
 
   function openReference(nextReference: SegmentReference): void {
     if (blockReason === null) {
@@ -94,7 +100,7 @@ export function DocumentContent({
               { value: 'transcript', label: t('documentDetail.tabs.transcript') },
             ]}
             value={tab}
-            onChange={setSelectedTab}
+            onChange={selectTab}
           />
         </View>
       )}
@@ -118,7 +124,10 @@ export function DocumentContent({
                 speakers={speakers}
                 playback={playback}
                 referencedIndex={findReferencedSegment(loadedSegments, reference)?.index}
-                firstVisibleIndexRef={firstVisibleIndexRef}
+                lastReadIndex={lastReadIndex}
+                onFirstVisibleIndexChange={(index) => {
+                  firstVisibleIndexRef.current = index;
+                }}
               />
             )}
           </QueryView>
@@ -130,7 +139,7 @@ export function DocumentContent({
           playback={playback}
           segments={segments}
           speakers={speakers}
-          onSelectBookmark={(timeMs) => openReference({ timeMs })}
+          onSelectBookmark={openReference}
         />
       )}
     </>

@@ -10,6 +10,7 @@ import { Spinner } from '~/components/ui/Spinner';
 import { useDocumentOrLocal } from '~/hooks/useDocumentOrLocal';
 import type { ScreenProps } from '~/navigation/routes';
 
+import { useConflictPrompt } from '../versions/useConflictPrompt';
 import { DocumentActions } from './DocumentActions';
 import { DocumentContent } from './DocumentContent';
 import { MinutesSkeleton } from './MinutesSkeleton';
@@ -32,6 +33,7 @@ export function DocumentDetailScreen({
 }: ScreenProps<'DocumentDetail'>): ReactElement {
   const { groupId, documentId, segmentIndex, timeMs } = route.params;
   const result = useDocumentOrLocal(groupId, documentId);
+  useConflictPrompt({ groupId, documentId });
   const deletion = useDeleteDocument(groupId, () => {
     if (navigation.isFocused()) {
       navigation.goBack();

@@ -3,15 +3,46 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ReferencedSource } from '~/api/model/document';
+import { TimedText } from '~/components/shared/markdown/TimedText';
+import { AppText } from '~/components/ui/AppText';
+import { Icon } from '~/components/ui/Icon';
 import { ListCard } from '~/components/ui/ListCard';
 import { ListRow } from '~/components/ui/ListRow';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { TimeChip } from '~/components/ui/TimeChip';
 import type { SegmentReference } from '~/lib/transcript/findSegment';
 
-interface ReferencedSourcesProps {
-  sources: ReferencedSource[];
+interface SourceRowProps {
+  source: ReferencedSource;
   onOpenReference: (reference: SegmentReference) => void;
+}
+
+interface ReferencedSourcesProps extends Pick<SourceRowProps, 'onOpenReference'> {
+  sources: ReferencedSource[];
+}
+
+function SourceRow({
+  source: { title, segmentIndex, startMs },
+  onOpenReference,
+}: SourceRowProps): ReactElement {
+  if (startMs === null) {
+    return (
+      <ListRow
+        icon="document-attach"
+        title={title}
+        onPress={segmentIndex === null ? undefined : () => onOpenReference({ segmentIndex })}
+      />
+    );
+  }
+  return (
+    <View className="min-h-12 flex-row items-center gap-3 py-2.5">
+      <Icon name="document-attach" size={20} color="gradient" />
+      <TimedText
+        time={<TimeChip timeMs={startMs} onPress={() => onOpenReference({ timeMs: startMs })} />}>
+        <AppText>{title}</AppText>
+      </TimedText>
+    </View>
+  );
 }
 
 export function ReferencedSources({
@@ -27,21 +58,9 @@ export function ReferencedSources({
     <View className="gap-3">
       <SectionHeader title={t('documentDetail.sections.sources')} />
       <ListCard>
-        {sources.map(({ title, segmentIndex, startMs }, index) => {
-          const openSource =
-            segmentIndex === null
-              ? undefined
-              : (): void => onOpenReference({ segmentIndex, timeMs: startMs ?? undefined });
-          return (
-            <ListRow
-              key={index}
-              icon="document-attach"
-              title={title}
-              onPress={startMs === null ? openSource : undefined}
-              control={startMs !== null && <TimeChip timeMs={startMs} onPress={openSource} />}
-            />
-          );
-        })}
+        {sources.map((source, index) => (
+          <SourceRow key={index} source={source} onOpenReference={onOpenReference} />
+        ))}
       </ListCard>
     </View>
   );

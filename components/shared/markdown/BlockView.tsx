@@ -6,12 +6,12 @@ import { AppText } from '~/components/ui/AppText';
 import { Divider } from '~/components/ui/Divider';
 import { Icon } from '~/components/ui/Icon';
 import { joinClassNames } from '~/components/ui/joinClassNames';
-import { useIsLargeText } from '~/components/ui/theme/useIsLargeText';
 import { TimeChip } from '~/components/ui/TimeChip';
 import type { BodyBlock } from '~/lib/markdown/parseBlocks';
 
 import { isPoint } from './groupBlocks';
 import { InlineText } from './InlineText';
+import { TimedText } from './TimedText';
 
 const INDENT_WIDTH = 12;
 
@@ -41,7 +41,6 @@ function ListMarker({ block }: Pick<BlockViewProps, 'block'>): ReactElement | nu
 }
 
 export function BlockView({ block, onSeek }: BlockViewProps): ReactElement {
-  const isLargeText = useIsLargeText();
   const { kind, spans, timeMs, indentLevel, isQuoted } = block;
 
   if (kind === 'divider') {
@@ -56,19 +55,17 @@ export function BlockView({ block, onSeek }: BlockViewProps): ReactElement {
       className={joinClassNames('flex-row gap-2', isQuoted && 'border-l-2 border-track pl-3')}
       style={{ marginLeft: indentLevel * INDENT_WIDTH }}>
       {kind === 'listItem' && <ListMarker block={block} />}
-      <View
-        className={
-          isLargeText ? 'flex-1 items-start gap-1.5' : 'flex-1 flex-row items-center gap-3'
+      <TimedText
+        time={
+          timeMs !== null && <TimeChip timeMs={timeMs} onPress={onSeek && (() => onSeek(timeMs))} />
         }>
         <InlineText
           spans={spans}
           role={kind === 'subheading' ? 'heading' : undefined}
           weight={kind === 'subheading' ? 'semibold' : 'regular'}
           color={isQuoted ? 'muted' : 'foreground'}
-          className={isLargeText ? 'self-stretch' : 'flex-1'}
         />
-        {timeMs !== null && <TimeChip timeMs={timeMs} onPress={onSeek && (() => onSeek(timeMs))} />}
-      </View>
+      </TimedText>
     </View>
   );
 }

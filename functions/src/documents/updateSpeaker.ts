@@ -80,14 +80,13 @@ export function linkSpeaker(
       { name: member.displayName, userId: memberId },
       transaction
     );
-    const assignment = {
-      assigneeId: memberId,
-      ownerId: memberId,
-      assignedBy: userId,
-      remindAt: null,
-    } satisfies Partial<Task>;
-    for (const { id } of tasks) {
-      transaction.update(firestore.doc(getEntityPath(groupId, 'tasks', id)), assignment);
+    for (const { id, ownerId, remindAt } of tasks) {
+      transaction.update(firestore.doc(getEntityPath(groupId, 'tasks', id)), {
+        assigneeId: memberId,
+        assignedBy: userId,
+        ownerId: memberId,
+        remindAt: ownerId === memberId ? remindAt : null,
+      });
     }
   });
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TranscriptSegment } from '~/api/model/transcript';
+import { TimedText } from '~/components/shared/markdown/TimedText';
 import { AppText } from '~/components/ui/AppText';
 import { Badge } from '~/components/ui/Badge';
 import { BottomSheet } from '~/components/ui/BottomSheet';
@@ -10,12 +11,12 @@ import { InlineNotice } from '~/components/ui/InlineNotice';
 import { ListCard } from '~/components/ui/ListCard';
 import { PressableBox } from '~/components/ui/PressableBox';
 import { formatClockTime } from '~/lib/time/clockTime';
-import { findSegmentAtPosition } from '~/lib/transcript/findSegment';
+import { findSegmentAtPosition, type SegmentReference } from '~/lib/transcript/findSegment';
 
 interface BookmarksProps {
   bookmarks: number[];
   segments: TranscriptSegment[];
-  onSelect: (timeMs: number) => void;
+  onSelect: (reference: SegmentReference) => void;
 }
 
 function BookmarkList({ bookmarks, segments, onSelect }: BookmarksProps): ReactElement {
@@ -26,18 +27,22 @@ function BookmarkList({ bookmarks, segments, onSelect }: BookmarksProps): ReactE
   }
   return (
     <ListCard>
-      {bookmarks.map((timeMs, index) => (
-        <PressableBox
-          key={index}
-          onPress={() => onSelect(timeMs)}
-          className="flex-row items-center gap-3 py-3">
-          <AppText numberOfLines={2} className="flex-1">
-            {findSegmentAtPosition(segments, timeMs)?.text ??
-              t('documentDetail.player.bookmarkTitle', { bookmarkNumber: index + 1 })}
-          </AppText>
-          <Badge icon="play" label={formatClockTime(timeMs)} />
-        </PressableBox>
-      ))}
+      {bookmarks.map((timeMs, index) => {
+        const segment = findSegmentAtPosition(segments, timeMs);
+        return (
+          <PressableBox
+            key={index}
+            onPress={() => onSelect({ segmentIndex: segment?.index, timeMs })}
+            className="flex-row py-3">
+            <TimedText time={<Badge icon="play" label={formatClockTime(timeMs)} />}>
+              <AppText numberOfLines={2}>
+                {segment?.text ??
+                  t('documentDetail.player.bookmarkTitle', { bookmarkNumber: index + 1 })}
+              </AppText>
+            </TimedText>
+          </PressableBox>
+        );
+      })}
     </ListCard>
   );
 }
@@ -47,9 +52,9 @@ export function BookmarksButton({ bookmarks, segments, onSelect }: BookmarksProp
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function selectBookmark(timeMs: number): void {
+  function selectBookmark(reference: SegmentReference): void {
     setIsSheetVisible(false);
-    onSelect(timeMs);
+    onSelect(reference);
   }
 
   return (

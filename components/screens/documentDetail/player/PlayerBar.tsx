@@ -12,6 +12,7 @@ import { IconButton } from '~/components/ui/IconButton';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { useAnnouncement } from '~/components/ui/useAnnouncement';
 import type { Playback } from '~/hooks/usePlayback';
+import type { SegmentReference } from '~/lib/transcript/findSegment';
 
 import type { DisplayedSpeaker } from '../useSpeakers';
 import { BookmarksButton } from './BookmarksButton';
@@ -28,7 +29,7 @@ interface PlayerBarProps {
   playback: Playback;
   segments: TranscriptSegment[];
   speakers: DisplayedSpeaker[];
-  onSelectBookmark: (timeMs: number) => void;
+  onSelectBookmark: (reference: SegmentReference) => void;
 }
 
 /** Locking the screen pauses playback, so the screen stays awake while this is mounted. */

@@ -9,58 +9,57 @@ import { useAnnouncement } from '~/components/ui/useAnnouncement';
 
 import type { TranscriptFind } from './useTranscriptFind';
 
-function MatchNavigation({ find }: { find: TranscriptFind }): ReactElement {
+export function FindBar({ find }: { find: TranscriptFind }): ReactElement {
   const { t } = useTranslation();
-  const { query, matchCount, matchNumber, moveToMatch } = find;
-  const status =
-    matchCount > 0
-      ? t('documentDetail.find.position', { matchNumber, matchCount })
-      : t('documentDetail.find.noMatch', { query });
-  useAnnouncement(status);
+  const { input, setInput, query, matchCount, matchNumber, moveToMatch } = find;
+  const hasMatch = matchCount > 0;
+  const status = hasMatch
+    ? t('documentDetail.find.position', { matchNumber, matchCount })
+    : t('documentDetail.find.noMatch', { query });
+  useAnnouncement(query === '' ? null : status);
 
   return (
-    <View className="min-h-11 flex-row items-center pl-1">
-      <AppText variant="caption" color="muted" numberOfLines={2} className="flex-1">
-        {status}
-      </AppText>
-      {matchCount > 0 && (
-        <>
+    <View className="gap-1.5 py-1.5 pl-4 pr-1.5">
+      <View className="flex-row flex-wrap items-center justify-end">
+        <SearchField
+          autoFocus
+          aria-label={t('documentDetail.find.open')}
+          value={input ?? ''}
+          placeholder={t('documentDetail.find.placeholder')}
+          onChangeText={setInput}
+          className="mr-2.5 grow basis-[150px]"
+        />
+        <View className="flex-row items-center">
+          {hasMatch && (
+            <AppText aria-label={status} variant="caption" color="muted" maxScale={1.4}>
+              {matchNumber}/{matchCount}
+            </AppText>
+          )}
           <IconButton
             icon="chevron-up"
             label={t('documentDetail.find.previous')}
+            disabled={!hasMatch}
             onPress={() => moveToMatch(-1)}
           />
           <IconButton
             icon="chevron-down"
             label={t('documentDetail.find.next')}
+            disabled={!hasMatch}
             onPress={() => moveToMatch(1)}
           />
-        </>
-      )}
-    </View>
-  );
-}
-
-export function FindBar({ find }: { find: TranscriptFind }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View className="pb-1 pl-4 pr-1.5 pt-1.5">
-      <View className="flex-row items-center gap-1">
-        <SearchField
-          autoFocus
-          value={find.input ?? ''}
-          placeholder={t('documentDetail.find.open')}
-          onChangeText={find.setInput}
-          className="flex-1"
-        />
-        <IconButton
-          icon="close"
-          color="muted"
-          label={t('documentDetail.find.close')}
-          onPress={() => find.setInput(null)}
-        />
+          <IconButton
+            icon="close"
+            color="muted"
+            label={t('documentDetail.find.close')}
+            onPress={() => setInput(null)}
+          />
+        </View>
       </View>
-      {find.query !== '' && <MatchNavigation find={find} />}
+      {query !== '' && !hasMatch && (
+        <AppText variant="caption" color="muted" numberOfLines={2} className="px-1">
+          {status}
+        </AppText>
+      )}
     </View>
   );
 }

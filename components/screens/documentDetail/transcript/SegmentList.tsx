@@ -5,8 +5,8 @@ import type { TranscriptSegment } from '~/api/model/transcript';
 import { LIST_CONTENT_STYLE } from '~/components/ui/theme/layout';
 import { useMotionDurationMs } from '~/components/ui/theme/useMotionDurationMs';
 
-/** The target row's position in the viewport, from 0 at the top to 1 at the bottom. */
-const TARGET_VIEW_POSITION = 0.3;
+/** The part of the viewport above the target row. */
+const TARGET_TOP_FRACTION = 0.25;
 /** The native scroll animation can outlast the promise of `scrollToIndex`. */
 const AUTO_SCROLL_SETTLE_MS = 700;
 const CONTENT_STYLE = { ...LIST_CONTENT_STYLE, paddingTop: 0 };
@@ -32,22 +32,29 @@ export function SegmentList({
   const isAnimated = useMotionDurationMs() > 0;
   const listRef = useRef<FlashListRef<TranscriptSegment>>(null);
   const autoScrollEndMsRef = useRef(Infinity);
+  const lastTargetIndexRef = useRef<number | undefined>(initialIndex);
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
-    if (!isLoaded || targetIndex === undefined) {
+    const list = listRef.current;
+    if (!isLoaded || !list) {
       return;
     }
-    autoScrollEndMsRef.current = Infinity;
-    void listRef.current
-      ?.scrollToIndex({
-        index: targetIndex,
-        viewPosition: TARGET_VIEW_POSITION,
-        animated: isAnimated,
-      })
-      .then(() => {
-        autoScrollEndMsRef.current = Date.now() + AUTO_SCROLL_SETTLE_MS;
-      });
+    function endAutoScroll(): void {
+      autoScrollEndMsRef.current = Date.now() + AUTO_SCROLL_SETTLE_MS;
+    }
+
+    const isNewTarget = targetIndex !== undefined && targetIndex !== lastTargetIndexRef.current;
+    lastTargetIndexRef.current = targetIndex;
+    if (isNewTarget) {
+      autoScrollEndMsRef.current = Infinity;
+      const viewOffset = -list.getWindowSize().height * TARGET_TOP_FRACTION;
+      void list
+        .scrollToIndex({ index: targetIndex, viewOffset, animated: isAnimated })
+        .then(endAutoScroll);
+    } else {
+      endAutoScroll();
+    }
   }, [isLoaded, targetIndex, isAnimated]);
 
   function handleScroll(): void {

@@ -1,4 +1,4 @@
-import { type ReactElement, type RefObject, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -18,6 +18,9 @@ import { TranscriptToolbar } from './TranscriptToolbar';
 import { useTranscriptFind } from './useTranscriptFind';
 import { useTranslationSwitch } from './useTranslationSwitch';
 
+/** Playback alone does not move the position this far between two updates. */
+const MIN_SEEK_DISTANCE_MS = 5_000;
+
 interface TranscriptTabProps {
   document: GroupDocument;
   segments: TranscriptSegment[];
@@ -25,8 +28,9 @@ interface TranscriptTabProps {
   playback: Playback;
   /** The line to highlight while the player has no position. */
   referencedIndex: number | undefined;
-  /** Keeps the reading position while the tab is unmounted. */
-  firstVisibleIndexRef: RefObject<number>;
+  /** The line to open at when none is highlighted. */
+  lastReadIndex: number;
+  onFirstVisibleIndexChange: (index: number) => void;
 }
 
 export function TranscriptTab({
@@ -35,7 +39,8 @@ export function TranscriptTab({
   speakers,
   playback: { player, blockReason },
   referencedIndex,
-  firstVisibleIndexRef,
+  lastReadIndex,
+  onFirstVisibleIndexChange,
 }: TranscriptTabProps): ReactElement {
   const { t } = useTranslation();
   const documentKey = { groupId: document.groupId, documentId: document.id };
@@ -48,10 +53,21 @@ export function TranscriptTab({
       ? findSegmentAtPosition(segments, positionMs)?.index
       : referencedIndex
   );
-  const [initialIndex] = useState(() => activeIndex ?? firstVisibleIndexRef.current);
+  const [initialIndex] = useState(() => activeIndex ?? lastReadIndex);
   const [isFollowing, setIsFollowing] = useState(true);
   const [selectedSegment, setSelectedSegment] = useState<TranscriptSegment | null>(null);
   const [openSheet, setOpenSheet] = useState<SegmentSheetName | null>(null);
+
+  useEffect(
+    () =>
+      player.store.subscribe((state, previousState) => {
+        const distanceMs = Math.abs((state.positionMs ?? 0) - (previousState.positionMs ?? 0));
+        if (distanceMs >= MIN_SEEK_DISTANCE_MS) {
+          setIsFollowing(true);
+        }
+      }),
+    [player]
+  );
 
   // The rows are memoised, so their callbacks keep their identity during playback.
   const playSegment = useCallback(
@@ -106,9 +122,7 @@ export function TranscriptTab({
           />
         )}
         onUserScroll={() => setIsFollowing(false)}
-        onFirstVisibleIndexChange={(index) => {
-          firstVisibleIndexRef.current = index;
-        }}
+        onFirstVisibleIndexChange={onFirstVisibleIndexChange}
       />
       {!isFollowing && !isPaused && find.input === null && (
         <View className="absolute bottom-3 max-w-full self-center px-4">
