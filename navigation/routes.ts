@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DocumentKey } from '~/api/model/document';
+import type { PostKind } from '~/api/model/post';
 import type { Template } from '~/api/model/template';
 
 export type SignInRoutes = {
@@ -43,8 +44,8 @@ export type AppRoutes = {
   Notifications: undefined;
 
   PostDetail: { groupId: string; postId: string };
-  /** Without `postId`, a new post. */
-  EditPost: { groupId: string; postId?: string };
+  /** Without `postId`, a new post of `kind`. */
+  EditPost: { groupId: string; postId?: string; kind?: PostKind };
   PollDetail: { groupId: string; pollId: string };
   NewPoll: { groupId: string };
 

@@ -2,6 +2,7 @@ import type { MutationDefinition } from '~/database/mutation';
 
 import { EVENT_MUTATIONS } from './events';
 import { markNotificationsReadMutation } from './notifications';
+import { POLL_MUTATIONS } from './polls';
 import { POST_MUTATIONS } from './posts';
 import { updateProfileMutation } from './profile';
 import { STUDY_MUTATIONS } from './study';
@@ -16,5 +17,6 @@ export const MUTATIONS: MutationDefinition[] = [
   ...TASK_MUTATIONS,
   ...EVENT_MUTATIONS,
   ...POST_MUTATIONS,
+  ...POLL_MUTATIONS,
   ...STUDY_MUTATIONS,
 ];
