@@ -1,4 +1,5 @@
 import { deleteAccountCallable } from '~/api/model/account';
+import { READ_MARK_MUTATIONS } from '~/api/service/mutations';
 
 import { useCallable } from './useCallable';
 import { useUnsentRecordingCount } from './useLocalRecordings';
@@ -26,7 +27,9 @@ export function useSignOut(): SignOut {
   const endSession = useEndSession();
   return {
     unsentRecordingCount: useUnsentRecordingCount(),
-    unsentChangeCount: useOutboxEntries().length,
+    unsentChangeCount: useOutboxEntries().filter(
+      ({ mutation }) => !READ_MARK_MUTATIONS.includes(mutation)
+    ).length,
     async signOut() {
       await unregisterDevice();
       await endSession();

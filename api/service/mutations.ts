@@ -5,14 +5,21 @@ import { markNotificationsReadMutation } from './notifications';
 import { POLL_MUTATIONS } from './polls';
 import { POST_MUTATIONS } from './posts';
 import { updateProfileMutation } from './profile';
+import { markReadMutation } from './readStates';
 import { STUDY_MUTATIONS } from './study';
 import { TASK_MUTATIONS } from './tasks';
 import { VERSION_MUTATIONS } from './versions';
 
+/** These hold nothing that the user entered, so sign-out does not warn about them. */
+export const READ_MARK_MUTATIONS: MutationDefinition[] = [
+  markNotificationsReadMutation,
+  markReadMutation,
+];
+
 /** Every mutation that the outbox can queue and restore after a restart. */
 export const MUTATIONS: MutationDefinition[] = [
   updateProfileMutation,
-  markNotificationsReadMutation,
+  ...READ_MARK_MUTATIONS,
   ...VERSION_MUTATIONS,
   ...TASK_MUTATIONS,
   ...EVENT_MUTATIONS,
