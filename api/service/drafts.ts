@@ -14,6 +14,10 @@ export function getTemplateDraftKey(groupId: string, template: Template): string
   return `${KEY_PREFIX}${getGroupPath(groupId)}/templates/${template}`;
 }
 
+export function countDrafts(storage: EncryptedStorage): number {
+  return storage.listKeys(KEY_PREFIX).length;
+}
+
 /** Removes the drafts of every group that is not in `groupIds`, since a draft copies a document. */
 export function retainGroupDrafts(storage: EncryptedStorage, groupIds: string[]): Promise<void> {
   const obsoleteKeys = storage.listKeys(KEY_PREFIX).filter((key) => {
