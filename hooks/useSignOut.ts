@@ -1,10 +1,12 @@
 import { deleteAccountCallable } from '~/api/model/account';
+import { countDrafts } from '~/api/service/drafts';
 import { READ_MARK_MUTATIONS } from '~/api/service/mutations';
 
 import { useCallable } from './useCallable';
 import { useUnsentRecordingCount } from './useLocalRecordings';
 import { useOutboxEntries } from './useOutbox';
 import { useRuntime } from './useRuntime';
+import { useSession } from './useSession';
 import { useUnregisterDevice } from './useUnregisterDevice';
 
 interface SignOut {
@@ -23,13 +25,15 @@ function useEndSession(): () => Promise<void> {
 }
 
 export function useSignOut(): SignOut {
+  const { storage } = useSession();
+  const unsentEntries = useOutboxEntries().filter(
+    ({ mutation }) => !READ_MARK_MUTATIONS.includes(mutation)
+  );
   const unregisterDevice = useUnregisterDevice();
   const endSession = useEndSession();
   return {
     unsentRecordingCount: useUnsentRecordingCount(),
-    unsentChangeCount: useOutboxEntries().filter(
-      ({ mutation }) => !READ_MARK_MUTATIONS.includes(mutation)
-    ).length,
+    unsentChangeCount: unsentEntries.length + countDrafts(storage),
     async signOut() {
       await unregisterDevice();
       await endSession();
