@@ -38,7 +38,8 @@ export function GroupTabBar({
         const name = route.name as GroupTabName;
         const isSelected = index === state.index;
         const label = t(`groups.tabs.${name}`);
-        const count = unreadCounts[name] ?? 0;
+        // The read state is written with a delay, so the selected tab's badge would flash.
+        const count = isSelected ? 0 : (unreadCounts[name] ?? 0);
         return (
           <PressableBox
             key={route.key}

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-import { dateSchema, idSchema } from './fields';
+import { createTextSchema, dateSchema, idSchema } from './fields';
+import { LIMITS } from './limits';
+
+export const messageTextSchema = createTextSchema(LIMITS.messageLength);
 
 /** `groups/{groupId}/messages/{id}`. Immutable; `sentAt` is the server's time. */
 export const chatMessageSchema = z.object({

@@ -9,3 +9,6 @@ export const readStateSchema = z.object({
   boardReadAt: dateSchema.nullable().default(null),
 });
 export type ReadState = z.infer<typeof readStateSchema>;
+
+export const readFieldSchema = z.enum(['chatReadAt', 'boardReadAt']);
+export type ReadField = z.infer<typeof readFieldSchema>;

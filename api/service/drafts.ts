@@ -1,5 +1,5 @@
 import type { DocumentKey } from '~/api/model/document';
-import { getEntityPath, getGroupPath } from '~/api/model/paths';
+import { getCollectionPath, getEntityPath, getGroupPath } from '~/api/model/paths';
 import type { Template } from '~/api/model/template';
 import type { EncryptedStorage } from '~/database/EncryptedStorage';
 import { findGroupId } from '~/database/query';
@@ -16,6 +16,10 @@ export function getTemplateDraftKey(groupId: string, template: Template): string
 
 export function countDrafts(storage: EncryptedStorage): number {
   return storage.listKeys(KEY_PREFIX).length;
+}
+
+export function getChatDraftKey(groupId: string): string {
+  return KEY_PREFIX + getCollectionPath(groupId, 'messages');
 }
 
 /** Removes the drafts of every group that is not in `groupIds`, since a draft copies a document. */

@@ -2,6 +2,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { getEntityPath, getGroupPath } from '~/api/model/paths';
 
+import { getSeedTime } from './getSeedTime';
 import { SEED_GROUPS, type SeedGroup } from './groups';
 import { writeGroup } from './writeGroup';
 
@@ -23,6 +24,11 @@ async function seedGroup(group: SeedGroup): Promise<void> {
   for (const [userId, aliases] of Object.entries(group.aliasesByUserId)) {
     batch.update(firestore.doc(getEntityPath(groupId, 'members', userId)), { aliases });
   }
+  // Only items created after joinedAt count as unread.
+  [group.adminId, ...group.memberIds].forEach((userId, index) => {
+    const joinedAt = getSeedTime([index - 60, 9]);
+    batch.update(firestore.doc(getEntityPath(groupId, 'members', userId)), { joinedAt });
+  });
   await batch.commit();
 }
 

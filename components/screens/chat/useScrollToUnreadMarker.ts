@@ -1,0 +1,42 @@
+import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
+import type { FlatList } from 'react-native';
+
+import { MESSAGE_PAGE_SIZE } from '~/api/service/chat';
+import type { ChatRow } from '~/lib/chat/chatRows';
+
+const LAYOUT_DELAY_MS = 50;
+
+interface ScrollFailure {
+  highestMeasuredFrameIndex: number;
+  averageItemLength: number;
+}
+
+/** Scrolls each new unread marker into view. Returns the list's `onScrollToIndexFailed`. */
+export function useScrollToUnreadMarker(
+  listRef: RefObject<FlatList<ChatRow> | null>,
+  rows: ChatRow[]
+): (failure: ScrollFailure) => void {
+  const [failureCount, setFailureCount] = useState(0);
+  const markerIndex = rows.findIndex(({ hasUnreadMarker }) => hasUnreadMarker);
+  const markerId = rows[markerIndex]?.message.id;
+
+  const scrollToMarker = useEffectEvent(() => {
+    // An older marker appears with a page that the user is scrolling to, and must not move the list.
+    if (markerIndex !== -1 && markerIndex < MESSAGE_PAGE_SIZE - 1) {
+      // The list is inverted, so position 1 is its top edge.
+      listRef.current?.scrollToIndex({ index: markerIndex, viewPosition: 1, animated: false });
+    }
+  });
+
+  useEffect(() => {
+    const timer = setTimeout(() => scrollToMarker(), LAYOUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [markerId, failureCount]);
+
+  // The marker's row has no layout yet. Scrolling towards it makes the list render it.
+  return ({ highestMeasuredFrameIndex, averageItemLength }) => {
+    const offset = highestMeasuredFrameIndex * averageItemLength;
+    listRef.current?.scrollToOffset({ offset, animated: false });
+    setFailureCount((count) => count + 1);
+  };
+}
