@@ -1,0 +1,77 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { commentBodySchema, type PostComment } from '~/api/model/post';
+import { useToastAction } from '~/components/shared/useToastAction';
+import { ActionSheet, type SheetAction } from '~/components/ui/ActionSheet';
+import { TextPromptSheet } from '~/components/ui/TextPromptSheet';
+import { useErrorMessage } from '~/hooks/useErrorMessage';
+import { useCommentMutations } from '~/hooks/usePosts';
+
+import { useConfirmDeletion } from './useConfirmDeletion';
+
+interface CommentSheetsProps {
+  groupId: string;
+  /** The comment whose menu is open. */
+  menuComment: PostComment | null;
+  onCloseMenu: () => void;
+}
+
+/** The menu of the user's own comment, and the editor that it opens. */
+export function CommentSheets({
+  groupId,
+  menuComment,
+  onCloseMenu,
+}: CommentSheetsProps): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const confirmDeletion = useConfirmDeletion();
+  const { updateComment, deleteComment } = useCommentMutations(groupId);
+  const [editedComment, setEditedComment] = useState<PostComment | null>(null);
+
+  const deleting = useToastAction(async (comment: PostComment) => {
+    if (await confirmDeletion(t('board.comments.deleteTitle'), t('board.comments.deleteMessage'))) {
+      await deleteComment(comment);
+    }
+  });
+
+  async function saveBody(body: string): Promise<void> {
+    if (editedComment && body !== editedComment.body) {
+      await updateComment(editedComment, body);
+    }
+  }
+
+  function getActions(comment: PostComment): SheetAction[] {
+    return [
+      { label: t('common.edit'), icon: 'create', onPress: () => setEditedComment(comment) },
+      {
+        label: t('common.delete'),
+        icon: 'trash',
+        tone: 'danger',
+        onPress: () => deleting.runAction(comment),
+      },
+    ];
+  }
+
+  return (
+    <>
+      <ActionSheet
+        isVisible={menuComment !== null}
+        title={t('board.comments.actions')}
+        actions={menuComment ? getActions(menuComment) : []}
+        onClose={onCloseMenu}
+      />
+      <TextPromptSheet
+        isVisible={editedComment !== null}
+        title={t('board.comments.edit')}
+        label={t('board.comments.label')}
+        initialValue={editedComment?.body}
+        multiline
+        schema={commentBodySchema}
+        onSubmit={saveBody}
+        getErrorMessage={getErrorMessage}
+        onClose={() => setEditedComment(null)}
+      />
+    </>
+  );
+}
