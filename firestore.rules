@@ -79,7 +79,9 @@ service cloud.firestore {
             && isNullableTimestamp(data.get('boardReadAt', null));
         }
         allow read: if isUser(userId);
+        // The ID token of a deleted account stays valid for up to an hour.
         allow create, update: if isUser(userId) && isId(groupId)
+          && exists(/databases/$(database)/documents/users/$(userId))
           && isValidReadState(request.resource.data);
       }
 

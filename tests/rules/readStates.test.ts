@@ -1,15 +1,16 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
-import { getUserCollectionPath } from '~/api/model/paths';
+import { getUserCollectionPath, getUserPath } from '~/api/model/paths';
 import { readStateSchema } from '~/api/model/readState';
 
 import { describeAccess, describeReads } from './support/accessSuites';
 import { CollectionFixture } from './support/CollectionFixture';
-import { setUpRulesEnvironment, USER_IDS } from './support/environment';
+import { seedEntity, setUpRulesEnvironment, USER_IDS } from './support/environment';
 import { deleteEntity, mergeEntity } from './support/requests';
 import { CLIENT_TIME, describeValidation, testSchemaConformance } from './support/validationSuites';
 
 setUpRulesEnvironment();
+beforeAll(() => seedEntity(getUserPath(USER_IDS.owner), { displayName: '김민수' }));
 
 const readStates = new CollectionFixture(
   getUserCollectionPath(USER_IDS.owner, 'readStates'),
@@ -47,4 +48,10 @@ it('denies a create with a malformed id', async () => {
   const path = `${readStates.collectionPath}/malformed.id`;
 
   await assertFails(mergeEntity('owner', path, { chatReadAt: CLIENT_TIME }));
+});
+
+it('denies a create by a user without a profile', async () => {
+  const path = `${getUserCollectionPath(USER_IDS.removedMember, 'readStates')}/group-1`;
+
+  await assertFails(mergeEntity('removedMember', path, { chatReadAt: CLIENT_TIME }));
 });

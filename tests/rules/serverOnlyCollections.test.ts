@@ -25,6 +25,8 @@ describe.each([
   ['rateLimits', 'rateLimits'],
   ['processingJobs', 'processingJobs'],
   ['cleanupJobs', 'cleanupJobs'],
+  ['deletionJobs', 'deletionJobs'],
+  ['formerMembers', 'formerMembers'],
   ['scheduledNotifications', 'scheduledNotifications'],
   ['pushReceipts', 'pushReceipts'],
 ])('%s', (_name, collectionPath) => {

@@ -2,8 +2,10 @@ import { randomInt } from 'node:crypto';
 
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
-import { INVITE_CODE_LENGTH } from '~/api/model/group';
+import { INVITE_CODE_LENGTH, inviteSchema } from '~/api/model/group';
 import { getInvitePath } from '~/api/model/paths';
+
+import { requireEntity } from '../common/entities';
 
 /** Omits 0, 1, I, L and O, which readers confuse. */
 const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -20,4 +22,16 @@ export function issueInviteCode(transaction: Transaction, groupId: string): stri
   transaction.create(getFirestore().doc(getInviteCodePath(inviteCode)), { groupId });
   transaction.set(getFirestore().doc(getInvitePath(groupId)), { inviteCode });
   return inviteCode;
+}
+
+/** Invalidates the group's code. Reads before it writes. */
+export async function revokeInviteCode(transaction: Transaction, groupId: string): Promise<void> {
+  const { inviteCode } = await requireEntity(getInvitePath(groupId), inviteSchema, transaction);
+  transaction.delete(getFirestore().doc(getInviteCodePath(inviteCode)));
+}
+
+/** Reads before it writes. */
+export async function replaceInviteCode(transaction: Transaction, groupId: string): Promise<void> {
+  await revokeInviteCode(transaction, groupId);
+  issueInviteCode(transaction, groupId);
 }

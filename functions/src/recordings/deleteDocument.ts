@@ -1,7 +1,5 @@
-import { chunk } from 'es-toolkit';
 import {
   type CollectionReference,
-  type DocumentReference,
   FieldValue,
   getFirestore,
   type Query,
@@ -13,6 +11,7 @@ import { getCollectionPath, getDocumentSubcollectionPath } from '~/api/model/pat
 import type { Task } from '~/api/model/task';
 
 import type { ObjectStorage } from '../clients/types';
+import { deleteQueryResults, deleteReferences, listReferences } from '../common/bulkWrites';
 import { findEntity } from '../common/entities';
 import { assertOwnerOrAdmin, requireMember } from '../common/membership';
 import { getJobReference } from '../processing/jobs';
@@ -24,9 +23,6 @@ import {
   getTombstoneReference,
 } from './recordingEntities';
 
-/** Deleted index entries count towards the 10 MiB limit of a commit, and a passage has many. */
-const DELETE_BATCH_SIZE = 20;
-
 const EMPTY_TASK_SOURCE = {
   documentId: null,
   segmentIndex: null,
@@ -34,23 +30,6 @@ const EMPTY_TASK_SOURCE = {
   assigneeSpeakerLabel: null,
   isSourceDeleted: true,
 } satisfies Partial<Task>;
-
-async function deleteReferences(references: DocumentReference[]): Promise<void> {
-  for (const batchReferences of chunk(references, DELETE_BATCH_SIZE)) {
-    const batch = getFirestore().batch();
-    batchReferences.forEach((reference) => batch.delete(reference));
-    await batch.commit();
-  }
-}
-
-async function listReferences(query: Query): Promise<DocumentReference[]> {
-  const querySnapshot = await query.select().get();
-  return querySnapshot.docs.map((snapshot) => snapshot.ref);
-}
-
-async function deleteQueryResults(query: Query): Promise<void> {
-  await deleteReferences(await listReferences(query));
-}
 
 function getSubcollection(
   ...pathSegments: Parameters<typeof getDocumentSubcollectionPath>
@@ -110,14 +89,15 @@ export async function deleteDocumentData(
   storage: ObjectStorage
 ): Promise<void> {
   const mediaKey = { groupId, recordingId: documentId };
+  const document = getDocumentReference(groupId, documentId);
   const tombstone = getTombstoneReference(groupId, documentId);
 
   await getFirestore().runTransaction(async (transaction) => {
-    if ((await transaction.get(tombstone)).exists) {
+    if (!(await transaction.get(document)).exists) {
       return;
     }
     transaction.create(tombstone, { deletedAt: FieldValue.serverTimestamp() });
-    transaction.delete(getDocumentReference(groupId, documentId));
+    transaction.delete(document);
     transaction.delete(getRecordingReference(mediaKey));
     // A stage commits only while its job exists, so a running stage writes nothing after this.
     transaction.delete(getJobReference(mediaKey));

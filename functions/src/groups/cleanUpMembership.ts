@@ -1,0 +1,20 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { memberSchema } from '~/api/model/group';
+import { getEntityPath, getUserCollectionPath } from '~/api/model/paths';
+
+import { deleteQueryResults } from '../common/bulkWrites';
+import { findEntity } from '../common/entities';
+import { queryOwnedTasks, transferStudyUnits, unassignTasks } from './transferOwnership';
+
+/** Completes a departure from the group, unless the user has joined it again. Idempotent. */
+export async function cleanUpMembership(groupId: string, userId: string): Promise<void> {
+  if (await findEntity(getEntityPath(groupId, 'members', userId), memberSchema)) {
+    return;
+  }
+  const openTasks = queryOwnedTasks(groupId, userId).where('done', '==', false);
+  const notifications = getFirestore().collection(getUserCollectionPath(userId, 'notifications'));
+  await unassignTasks(groupId, userId, openTasks);
+  await transferStudyUnits(groupId, userId);
+  await deleteQueryResults(notifications.where('groupId', '==', groupId));
+}
