@@ -1,5 +1,12 @@
-import { type Group, groupSchema, type Member, memberSchema } from '~/api/model/group';
-import { getCollectionPath, getEntityPath, getGroupPath } from '~/api/model/paths';
+import {
+  type Group,
+  groupSchema,
+  type Invite,
+  inviteSchema,
+  type Member,
+  memberSchema,
+} from '~/api/model/group';
+import { getCollectionPath, getEntityPath, getGroupPath, getInvitePath } from '~/api/model/paths';
 import type { QueryDefinition } from '~/database/query';
 
 export function getMembershipsQuery(userId: string): QueryDefinition<Member> {
@@ -20,4 +27,9 @@ export function getMembersQuery(groupId: string): QueryDefinition<Member> {
     orderBy: [['joinedAt', 'asc']],
     schema: memberSchema,
   };
+}
+
+/** The rules allow this query only for admins. */
+export function getInviteQuery(groupId: string): QueryDefinition<Invite> {
+  return { documentPath: getInvitePath(groupId), schema: inviteSchema };
 }
