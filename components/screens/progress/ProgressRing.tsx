@@ -1,0 +1,59 @@
+import { type ReactElement, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { AppText } from '~/components/ui/AppText';
+import { SvgGradient } from '~/components/ui/SvgGradient';
+import { ACCENT_GRADIENT } from '~/components/ui/theme/tokens';
+import { useTheme } from '~/components/ui/theme/useTheme';
+
+/** `maxTextScale` keeps "100%" inside the ring. */
+const RING_SIZES = {
+  large: { diameter: 108, strokeWidth: 11, textVariant: 'number', maxTextScale: 1.15 },
+  small: { diameter: 52, strokeWidth: 5, textVariant: 'label', maxTextScale: 1.1 },
+} as const;
+
+interface ProgressRingProps {
+  percentage: number;
+  size: keyof typeof RING_SIZES;
+}
+
+export function ProgressRing({ percentage, size }: ProgressRingProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const gradientId = useId();
+  const { diameter, strokeWidth, textVariant, maxTextScale } = RING_SIZES[size];
+  const center = diameter / 2;
+  const radius = center - strokeWidth / 2;
+  const circumference = 2 * Math.PI * radius;
+  const circleProps = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('progress.ownProgress')}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}>
+      <Svg width={diameter} height={diameter}>
+        <SvgGradient id={gradientId} colors={ACCENT_GRADIENT} size={diameter} />
+        <Circle {...circleProps} stroke={colors['surface-raised']} />
+        {percentage > 0 && (
+          <Circle
+            {...circleProps}
+            stroke={`url(#${gradientId})`}
+            strokeDasharray={[(circumference * percentage) / 100, circumference]}
+            transform={`rotate(-90 ${center} ${center})`}
+          />
+        )}
+      </Svg>
+      <View className="absolute inset-0 items-center justify-center">
+        <AppText variant={textVariant} weight="semibold" maxScale={maxTextScale}>
+          {percentage}%
+        </AppText>
+      </View>
+    </View>
+  );
+}
