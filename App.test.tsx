@@ -23,10 +23,23 @@ describe('launch', () => {
     await screen.findByText('Launch team');
     await screen.unmountAsync();
 
-    services.connectBackend = () => ({ auth: { onAuthStateChanged: jest.fn() } });
-    await renderAsync(<App services={services} />);
+    const connectBackend = () => ({ auth: { onAuthStateChanged: jest.fn() } });
+    await renderAsync(<App services={{ ...services, connectBackend }} />);
 
     expect(await screen.findByText('Launch team')).toBeOnTheScreen();
+  });
+
+  it('keeps its runtime when Android recreates the activity', async () => {
+    const services = createTestServices();
+    jest.spyOn(services, 'connectBackend');
+    await renderAsync(<App services={services} />);
+    await screen.findByText('Launch team');
+    await screen.unmountAsync();
+
+    await renderAsync(<App services={services} />);
+    await screen.findByText('Launch team');
+
+    expect(services.connectBackend).toHaveBeenCalledTimes(1);
   });
 
   it('recovers through Retry when the keychain was unreadable', async () => {

@@ -11,7 +11,7 @@ import { RuntimeProvider } from '~/components/shared/RuntimeProvider';
 import { FONT_ASSETS } from '~/components/ui/theme/fonts';
 import { RootNavigator } from '~/navigation/RootNavigator';
 import type { AppServices } from '~/platform/services';
-import { type Runtime, startRuntime } from '~/stores/startRuntime';
+import { type Runtime, startRuntimeOnce } from '~/stores/startRuntime';
 
 // The splash screen stays until the stored theme is known, so no frame has the wrong one.
 void SplashScreen.preventAutoHideAsync();
@@ -22,7 +22,7 @@ type LaunchState =
 async function launchApp(services: AppServices): Promise<LaunchState> {
   try {
     const fontLoading = loadAsync(FONT_ASSETS).catch(services.reportError);
-    const runtime = await startRuntime(services);
+    const runtime = await startRuntimeOnce(services);
     await fontLoading;
     return { status: 'ready', runtime };
   } catch (error) {

@@ -1,5 +1,5 @@
-import { type FirebaseOptions, initializeApp } from 'firebase/app';
-import { initializeAuth, type Persistence } from 'firebase/auth';
+import { type FirebaseOptions, getApps, initializeApp } from 'firebase/app';
+import { getAuth, initializeAuth, type Persistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
@@ -8,9 +8,11 @@ import { FUNCTIONS_REGION } from '~/api/model/callable';
 import type { Backend } from './backend';
 
 export function connectFirebase(options: FirebaseOptions, persistence: Persistence): Backend {
+  // A failed launch can be retried, and a second initializeAuth throws.
+  const isInitialized = getApps().length > 0;
   const app = initializeApp(options);
   return {
-    auth: initializeAuth(app, { persistence }),
+    auth: isInitialized ? getAuth(app) : initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };

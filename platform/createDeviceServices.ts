@@ -41,6 +41,9 @@ export function createDeviceServices(): AppServices {
     openSystemSettings: () => Linking.openSettings(),
     setNativeTheme: (theme) =>
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
-    reportError: captureException,
+    // captureException returns an event id, which `.catch(reportError)` would pass on as a result.
+    reportError: (error) => {
+      captureException(error);
+    },
   };
 }

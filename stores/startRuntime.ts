@@ -44,3 +44,19 @@ export async function startRuntime(services: AppServices): Promise<Runtime> {
   subscribeTokenInvalidation(sessionStore, dependencies);
   return { ...dependencies, preferencesStore, sessionStore };
 }
+
+const runtimeByServices = new WeakMap<AppServices, Promise<Runtime>>();
+
+/**
+ * Starts the runtime at most once in a process, unless it fails. When Android recreates the
+ * activity, the root component mounts again while the first runtime may still be recording.
+ */
+export function startRuntimeOnce(services: AppServices): Promise<Runtime> {
+  let runtime = runtimeByServices.get(services);
+  if (!runtime) {
+    runtime = startRuntime(services);
+    runtimeByServices.set(services, runtime);
+    runtime.catch(() => runtimeByServices.delete(services));
+  }
+  return runtime;
+}
