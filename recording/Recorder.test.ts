@@ -1,5 +1,6 @@
 import { flushPromises, launchPhone } from '~/tests/unit/TestPhone';
 
+import { wipeLocalAudio } from './createRecordingSession';
 import { getRemainingMinutes, LIMIT_WARNING_MS, MAX_DURATION_MS } from './recorderState';
 
 jest.useFakeTimers({ now: new Date(2027, 0, 7, 10) });
@@ -114,7 +115,7 @@ describe('while recording', () => {
   it('wipes the audio of this account only', async () => {
     phone.fileStore.files.set('minsu/team/r9.aac', Buffer.from('audio'));
     await phone.session.closeRecordingSession();
-    await phone.session.wipeLocalAudio();
+    await wipeLocalAudio('jiwoo', phone);
 
     expect(phone.listFilePaths()).toEqual(['minsu/team/r9.aac']);
   });

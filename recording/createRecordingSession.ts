@@ -22,13 +22,11 @@ export interface RecordingSession {
   deleteRecording: (recordingId: string) => Promise<void>;
   /** Stops capture and uploads, and keeps the audio. */
   closeRecordingSession: () => Promise<void>;
-  /** Call `closeRecordingSession` first. */
-  wipeLocalAudio: () => Promise<void>;
 }
 
 /** Returns at once. Recovery, and then the uploads, run in the background. */
 export function createRecordingSession(dependencies: RecordingDependencies): RecordingSession {
-  const { userId, storage, fileStore, microphone, mediaStore, reportError } = dependencies;
+  const { storage, fileStore, mediaStore, reportError } = dependencies;
   const repository = new LocalRecordingRepository(storage, fileStore);
   const context = { ...dependencies, repository };
   const recorder = new Recorder(context);
@@ -61,9 +59,14 @@ export function createRecordingSession(dependencies: RecordingDependencies): Rec
       uploadQueue.stopUploads();
       await recorder.stopRecording().catch(reportError);
     },
-    async wipeLocalAudio() {
-      await fileStore.deleteDirectory(userId);
-      await fileStore.deleteDirectory(microphone.partDirectory);
-    },
   };
+}
+
+/** The account's recording session must be closed. */
+export async function wipeLocalAudio(
+  userId: string,
+  { fileStore, microphone }: Pick<RecordingDependencies, 'fileStore' | 'microphone'>
+): Promise<void> {
+  await fileStore.deleteDirectory(userId);
+  await fileStore.deleteDirectory(microphone.partDirectory);
 }

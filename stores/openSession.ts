@@ -10,7 +10,7 @@ import { QueryCache } from '~/database/QueryCache';
 import { QueryStorage } from '~/database/QueryStorage';
 import { type Backend, generateId } from '~/platform/backend';
 import type { AppServices } from '~/platform/services';
-import type { RecordingSession } from '~/recording/createRecordingSession';
+import { type RecordingSession, wipeLocalAudio } from '~/recording/createRecordingSession';
 
 import { type NetworkStore, subscribeToReconnect } from './networkStore';
 import { openRecordingSession } from './openRecordingSession';
@@ -33,8 +33,27 @@ export interface Session extends Account {
   recording: RecordingSession;
   /** Stops all background work, and keeps the stored data. */
   closeSession: () => Promise<void>;
-  /** Deletes what the account has stored on this device. Call `closeSession` first. */
-  wipeLocalData: () => Promise<void>;
+}
+
+export function openAccountStorage(
+  userId: string,
+  services: AppServices
+): Promise<EncryptedStorage> {
+  return openStorage(`account.${userId}`, services);
+}
+
+/** Deletes what the account has stored on this device. Its session must be closed. */
+export async function wipeLocalData(
+  { userId, storage }: Pick<Session, 'userId' | 'storage'>,
+  services: AppServices
+): Promise<void> {
+  // Started together, so that one failure does not leave the other data behind.
+  await Promise.all([
+    storage.destroyScope(),
+    wipeLocalAudio(userId, services),
+    services.sharing.clearSharedFiles(),
+    services.localNotifications.clearNotifications(),
+  ]);
 }
 
 export async function openSession(
@@ -42,7 +61,7 @@ export async function openSession(
   { services, backend, networkStore }: SessionDependencies
 ): Promise<Session> {
   const { reportError } = services;
-  const storage = await openStorage(`account.${account.userId}`, services);
+  const storage = await openAccountStorage(account.userId, services);
   const queryStorage = new QueryStorage(storage);
   const listenToQuery = createFirestoreListener(backend.firestore, reportError);
   const queryCache = new QueryCache(queryStorage, listenToQuery, reportError);
@@ -72,7 +91,7 @@ export async function openSession(
     if (appState === 'active') {
       resumeSync();
     } else if (appState === 'background') {
-      queryStorage.evictLeastRecentlyUsed().catch(reportError);
+      queryCache.evictIdleQueries().catch(reportError);
     }
   });
   resumeSync();
@@ -90,15 +109,6 @@ export async function openSession(
       outbox.stopSending();
       queryCache.stopListeners();
       await recording.closeRecordingSession();
-    },
-    async wipeLocalData() {
-      // Started together, so that one failure does not leave the other data behind.
-      await Promise.all([
-        storage.destroyScope(),
-        recording.wipeLocalAudio(),
-        services.sharing.clearSharedFiles(),
-        services.localNotifications.clearNotifications(),
-      ]);
     },
   };
 }

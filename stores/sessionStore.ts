@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { EncryptedStorage } from '~/database/EncryptedStorage';
@@ -6,12 +7,17 @@ import { createSerialQueue } from '~/lib/async/createSerialQueue';
 import {
   type Account,
   accountSchema,
+  openAccountStorage,
   openSession,
   type Session,
   type SessionDependencies,
+  wipeLocalData,
 } from './openSession';
 
 const ACCOUNT_KEY = 'account';
+
+/** Holds the user id from the start of a sign-out until the account's data has been deleted. */
+const PENDING_SIGN_OUT_KEY = 'pendingSignOut';
 
 export interface SessionState {
   session: Session | null;
@@ -29,6 +35,8 @@ export async function loadSessionStore(
 ): Promise<StoreApi<SessionState>> {
   const { backend, services } = dependencies;
   const runSerially = createSerialQueue();
+  // Queued operations read the latest state: a superseded one would reopen a deleted session.
+  let authAccount: Account | undefined;
   const store = createStore<SessionState>(() => ({
     session: null,
     endSession: () => runSerially(endSession),
@@ -52,9 +60,38 @@ export async function loadSessionStore(
 
   async function endSession(): Promise<void> {
     const { session } = store.getState();
+    if (!session) {
+      return;
+    }
+    // A full disk must not prevent the sign-out.
+    await deviceStorage
+      .writeValue(PENDING_SIGN_OUT_KEY, session.userId)
+      .catch(services.reportError);
     await backend.auth.signOut();
+    await completeSignOut(session.userId);
+  }
+
+  /** Completes a sign-out that failed or was terminated, unless its account is signed in. */
+  async function resolvePendingSignOut(): Promise<void> {
+    const userId = await deviceStorage.readValue(PENDING_SIGN_OUT_KEY, z.string());
+    if (userId === undefined) {
+      return;
+    }
+    if (userId === authAccount?.userId) {
+      await deviceStorage.removeValues([PENDING_SIGN_OUT_KEY]);
+    } else {
+      await completeSignOut(userId);
+    }
+  }
+
+  async function completeSignOut(userId: string): Promise<void> {
+    const { session } = store.getState();
+    // Only the session's own instance can drop the writes that its screens make as they unmount.
+    const storage =
+      session?.userId === userId ? session.storage : await openAccountStorage(userId, services);
     await switchAccount(undefined);
-    await session?.wipeLocalData();
+    await wipeLocalData({ userId, storage }, services);
+    await deviceStorage.removeValues([PENDING_SIGN_OUT_KEY]);
   }
 
   const storedAccount = await deviceStorage.readValue(ACCOUNT_KEY, accountSchema);
@@ -62,8 +99,9 @@ export async function loadSessionStore(
     store.setState({ session: await openSession(storedAccount, dependencies) });
   }
   backend.auth.onAuthStateChanged((user) => {
-    const account = user ? { userId: user.uid, email: user.email } : undefined;
-    runSerially(() => switchAccount(account)).catch(services.reportError);
+    authAccount = user ? { userId: user.uid, email: user.email } : undefined;
+    runSerially(resolvePendingSignOut).catch(services.reportError);
+    runSerially(() => switchAccount(authAccount)).catch(services.reportError);
   });
   return store;
 }
