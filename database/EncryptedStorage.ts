@@ -57,18 +57,34 @@ export class EncryptedStorage {
     }
   }
 
-  /** Returns the stored size in bytes. */
-  async writeValue(key: string, value: unknown): Promise<number> {
+  async writeValue(key: string, value: unknown): Promise<void> {
     const plaintext = JSON.stringify(value);
     return this.runSerially(async () => {
       // A screen can save a draft while it unmounts after sign-out.
       if (this.isDestroyed) {
-        return 0;
+        return;
       }
       const sealedText = await this.cipherKey.encryptText(plaintext);
       await this.services.keyValueStore.setItem(this.getScopedKey(key), sealedText);
       this.keys.add(key);
-      return sealedText.length;
+    });
+  }
+
+  /** Stores one or more values in one native write, and returns the stored size of each in bytes. */
+  writeValues(entries: [key: string, value: unknown][]): Promise<number[]> {
+    return this.runSerially(async () => {
+      if (this.isDestroyed) {
+        return [];
+      }
+      const sealedEntries = await Promise.all(
+        entries.map(async ([key, value]): Promise<[string, string]> => [
+          this.getScopedKey(key),
+          await this.cipherKey.encryptText(JSON.stringify(value)),
+        ])
+      );
+      await this.services.keyValueStore.multiSet(sealedEntries);
+      entries.forEach(([key]) => this.keys.add(key));
+      return sealedEntries.map(([, sealedText]) => sealedText.length);
     });
   }
 

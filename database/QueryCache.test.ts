@@ -101,6 +101,14 @@ describe('with a server', () => {
     expect(await loadRowsAfterRestart(POSTS)).toEqual([createRow('a')]);
   });
 
+  it('stores the rows of a snapshot in one native write', async () => {
+    const multiSet = jest.spyOn(services.keyValueStore, 'multiSet');
+
+    await (await launchCache()).loadRows(POSTS, [createRow('c'), createRow('d')]);
+
+    expect(multiSet).toHaveBeenCalledTimes(1);
+  });
+
   it('does not store an unconfirmed write', async () => {
     await (await launchCache()).loadRows(TASKS, [{ ...createRow('c', TASKS), isPending: true }]);
 
@@ -159,6 +167,28 @@ describe('removal', () => {
 
     expect(await loadRowsAfterRestart(POSTS)).toBeUndefined();
     expect(await loadRowsAfterRestart(TASKS)).toHaveLength(1);
+  });
+
+  it('never evicts a query that has a subscriber', async () => {
+    const { cache, loadRows } = await launchCache(0);
+    await loadRows(POSTS);
+
+    await cache.evictIdleQueries();
+
+    expect(await loadRowsAfterRestart(POSTS)).toHaveLength(2);
+  });
+
+  it('keeps an older query when a newer one exceeds the cache', async () => {
+    const { storage, loadRows } = await launchCache(150);
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 1000);
+    await loadRows(
+      TASKS,
+      ['c', 'd', 'e'].map((id) => createRow(id, TASKS))
+    );
+
+    await storage.evictLeastRecentlyUsed();
+
+    expect(await loadRowsAfterRestart(POSTS)).toHaveLength(2);
   });
 
   it('never evicts the outbox', async () => {

@@ -92,6 +92,11 @@ export class QueryCache {
     await this.storage.removeMatches(belongsToOtherGroup);
   }
 
+  /** The profile and the memberships are the oldest writes, yet an offline launch needs them. */
+  evictIdleQueries(): Promise<void> {
+    return this.storage.evictLeastRecentlyUsed([...this.activeQueries.keys()]);
+  }
+
   stopListeners(): void {
     [...this.activeQueries.keys()].forEach((queryKey) => this.deactivateQuery(queryKey));
   }

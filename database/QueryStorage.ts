@@ -1,4 +1,4 @@
-import { compact, sum, uniq } from 'es-toolkit';
+import { chunk, compact, partition, sum, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { createSerialQueue } from '~/lib/async/createSerialQueue';
@@ -11,6 +11,12 @@ const QUERY_PREFIX = 'cache/queries/';
 const ENTITY_PREFIX = 'cache/entities/';
 const MAX_CACHE_BYTES = 32 * 1024 * 1024;
 const MAX_QUERY_COUNT = 2_000;
+
+/**
+ * On iOS, AsyncStorage rewrites one file with all values of up to 1 KB on every write. The limit
+ * bounds how long an outbox entry waits behind a batch.
+ */
+const WRITE_BATCH_SIZE = 100;
 
 const storedQuerySchema = z.object({
   rows: z.array(z.object({ path: z.string(), byteCount: z.int() })),
@@ -48,14 +54,14 @@ export class QueryStorage {
 
   writeRows(queryKey: string, rows: QueryRow[]): Promise<void> {
     return this.runSerially(async () => {
-      const storedQuery: StoredQuery = { rows: [], usedAtMs: Date.now() };
-      for (const { path, entity } of rows) {
-        const byteCount =
-          this.byteCountByEntity.get(entity) ??
-          (await this.storage.writeValue(ENTITY_PREFIX + path, entity));
-        this.byteCountByEntity.set(entity, byteCount);
-        storedQuery.rows.push({ path, byteCount });
-      }
+      await this.writeChangedEntities(rows);
+      const storedQuery: StoredQuery = {
+        rows: rows.map(({ path, entity }) => ({
+          path,
+          byteCount: this.byteCountByEntity.get(entity) ?? 0,
+        })),
+        usedAtMs: Date.now(),
+      };
       await this.storage.writeValue(QUERY_PREFIX + queryKey, storedQuery);
     });
   }
@@ -65,25 +71,40 @@ export class QueryStorage {
     return this.runSerially(() => this.removeValues(isMatch));
   }
 
-  /** Keeps the most recently used queries that fit in the cache, and only their entities. */
-  evictLeastRecentlyUsed(): Promise<void> {
+  /** Keeps `activeQueryKeys`, the most recently used other queries that fit, and their entities. */
+  evictLeastRecentlyUsed(activeQueryKeys: string[] = []): Promise<void> {
     return this.runSerially(async () => {
-      const queries = await this.readQueries('');
-      queries.sort((left, right) => right.usedAtMs - left.usedAtMs);
+      const [activeQueries, idleQueries] = partition(await this.readQueries(''), ({ queryKey }) =>
+        activeQueryKeys.includes(queryKey)
+      );
+      idleQueries.sort((left, right) => right.usedAtMs - left.usedAtMs);
+      const queries = [...activeQueries, ...idleQueries.slice(0, MAX_QUERY_COUNT)];
 
       const retainedNames = new Set<string>();
       let retainedBytes = 0;
-      for (const { queryKey, rows } of queries.slice(0, MAX_QUERY_COUNT)) {
+      for (const { queryKey, rows } of queries) {
         const addedRows = rows.filter(({ path }) => !retainedNames.has(path));
-        retainedBytes += sum(addedRows.map(({ byteCount }) => byteCount));
-        if (retainedBytes > this.maxCacheBytes) {
-          break;
+        const totalBytes = retainedBytes + sum(addedRows.map(({ byteCount }) => byteCount));
+        if (totalBytes <= this.maxCacheBytes || activeQueryKeys.includes(queryKey)) {
+          retainedBytes = totalBytes;
+          retainedNames.add(queryKey);
+          addedRows.forEach(({ path }) => retainedNames.add(path));
         }
-        retainedNames.add(queryKey);
-        addedRows.forEach(({ path }) => retainedNames.add(path));
       }
       await this.removeValues((name) => !retainedNames.has(name));
     });
+  }
+
+  private async writeChangedEntities(rows: QueryRow[]): Promise<void> {
+    const changedRows = rows.filter(({ entity }) => !this.byteCountByEntity.has(entity));
+    for (const batch of chunk(changedRows, WRITE_BATCH_SIZE)) {
+      const byteCounts = await this.storage.writeValues(
+        batch.map(({ path, entity }) => [ENTITY_PREFIX + path, entity])
+      );
+      batch.forEach(({ entity }, index) =>
+        this.byteCountByEntity.set(entity, byteCounts[index] ?? 0)
+      );
+    }
   }
 
   /** Returns the paths that other queries have cached from the same source. */

@@ -29,15 +29,20 @@ export const nodeCipher = {
 };
 
 /** In-memory storage services. `items` and `secrets` are the raw AsyncStorage and keychain. */
-export function createStorageServices({ items = new Map(), secrets = new Map() } = {}) {
+export function createStorageServices({
+  items = new Map(),
+  secrets = new Map(),
+  reportError = jest.fn(),
+} = {}) {
   return {
     items,
     secrets,
     cipher: nodeCipher,
-    reportError: jest.fn(),
+    reportError,
     keyValueStore: {
       getItem: async (key) => items.get(key) ?? null,
       setItem: async (key, value) => void items.set(key, value),
+      multiSet: async (entries) => entries.forEach(([key, value]) => items.set(key, value)),
       getAllKeys: async () => [...items.keys()],
       multiRemove: async (keys) => keys.forEach((key) => items.delete(key)),
     },
