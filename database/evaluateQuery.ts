@@ -59,7 +59,7 @@ function compareEntities(left: Identified, right: Identified, orderBy: QueryOrde
   return 0;
 }
 
-function containsPath(source: QuerySource, path: string): boolean {
+export function containsPath(source: QuerySource, path: string): boolean {
   if ('documentPath' in source) {
     return path === source.documentPath;
   }

@@ -3,7 +3,8 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { AppError } from '~/api/model/errors';
-import { applyLocalChanges } from '~/database/evaluateQuery';
+import { applyLocalChanges, containsPath, type LocalChange } from '~/database/evaluateQuery';
+import type { OutboxEntry } from '~/database/Outbox';
 import {
   getQueryKey,
   type Identified,
@@ -12,7 +13,6 @@ import {
 } from '~/database/query';
 import { INITIAL_QUERY_STATE } from '~/database/QueryCache';
 
-import { useOutboxEntries } from './useOutbox';
 import { useSession } from './useSession';
 
 export interface QueryResult<Data> {
@@ -38,13 +38,34 @@ function useStableDefinitions<Entity extends Identified>(
   return stable.definitions;
 }
 
+const localChangesByEntry = new WeakMap<OutboxEntry, LocalChange[]>();
+
+function getStableLocalChanges(entry: OutboxEntry): LocalChange[] {
+  const changes = localChangesByEntry.get(entry) ?? entry.mutation.getLocalChanges(entry.payload);
+  localChangesByEntry.set(entry, changes);
+  return changes;
+}
+
+/** Returns the pending changes to the sources of `queries`. No other write causes a render. */
+function useLocalChanges(queries: QueryDefinition[]): LocalChange[] {
+  return useStore(
+    useSession().outbox.store,
+    useShallow(({ entries }) =>
+      entries
+        .filter(({ errorCode }) => errorCode === null)
+        .flatMap(getStableLocalChanges)
+        .filter(({ path }) => queries.some((query) => containsPath(query, path)))
+    )
+  );
+}
+
 /** Concatenates the results of several queries. `null` stands for queries that are not known yet. */
 export function useQueries<Entity extends Identified>(
   definitions: QueryDefinition<Entity>[] | null
 ): QueryResult<Entity[]> {
   const { queryCache } = useSession();
-  const outboxEntries = useOutboxEntries();
   const queries = useStableDefinitions(definitions);
+  const localChanges = useLocalChanges(queries ?? []);
   const queryKeys = useMemo(() => queries?.map(getQueryKey) ?? [], [queries]);
   const states = useStore(
     queryCache.store,
@@ -57,9 +78,6 @@ export function useQueries<Entity extends Identified>(
   }, [queryCache, queries]);
 
   return useMemo(() => {
-    const localChanges = outboxEntries
-      .filter(({ errorCode }) => errorCode === null)
-      .flatMap(({ mutation, payload }) => mutation.getLocalChanges(payload));
     const rowsByQuery = (queries ?? []).map((query, index) =>
       applyLocalChanges(query, states[index]?.rows as QueryRow<Entity>[] | undefined, localChanges)
     );
@@ -72,7 +90,7 @@ export function useQueries<Entity extends Identified>(
       isSynced: queries !== null && states.every(({ isSynced }) => isSynced),
       error: states.find(({ error }) => error)?.error ?? null,
     };
-  }, [queries, states, outboxEntries]);
+  }, [queries, states, localChanges]);
 }
 
 export function useQuery<Entity extends Identified>(
