@@ -17,6 +17,11 @@ export function useAppLock(): AppLock {
   const { isAppLockEnabled } = usePreferences().preferences;
   const [isLocked, setIsLocked] = useState(isAppLockEnabled);
 
+  // On Android, the passcode prompt that confirms disabling the lock has itself locked the app.
+  if (isLocked && !isAppLockEnabled) {
+    setIsLocked(false);
+  }
+
   const unlocking = useAction(async () => {
     // After the device's passcode has been removed, no prompt could ever succeed.
     const canPrompt = await screenLock.isAvailable();

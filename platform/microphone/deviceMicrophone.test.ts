@@ -1,4 +1,9 @@
-import { AudioModule, setAudioModeAsync } from 'expo-audio';
+import {
+  AudioModule,
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+} from 'expo-audio';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { PermissionsAndroid, Platform } from 'react-native';
 
@@ -8,8 +13,11 @@ jest.mock('expo-audio', () => ({
   AudioModule: { AudioRecorder: jest.fn() },
   AudioQuality: { HIGH: 0x60 },
   IOSOutputFormat: { MPEG4AAC: 'aac ' },
+  getRecordingPermissionsAsync: jest.fn(),
+  requestRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
 }));
+jest.mock('expo-notifications', () => jest.requireActual('~/tests/unit/fakeExpoNotifications'));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(),
   deactivateKeepAwake: jest.fn(),
@@ -42,6 +50,20 @@ async function startCapture(onEnd = jest.fn()) {
   await capture.startCapture(600, onEnd);
   return capture;
 }
+
+it('does not request a permission that is granted', async () => {
+  getRecordingPermissionsAsync.mockResolvedValue({ granted: true });
+
+  expect(await deviceMicrophone.requestPermission()).toBe(true);
+  expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
+});
+
+it('requests a permission that is not granted', async () => {
+  getRecordingPermissionsAsync.mockResolvedValue({ granted: false });
+  requestRecordingPermissionsAsync.mockResolvedValue({ granted: true });
+
+  expect(await deviceMicrophone.requestPermission()).toBe(true);
+});
 
 it('records 16 kHz mono ADTS into the documents directory', async () => {
   await startCapture();

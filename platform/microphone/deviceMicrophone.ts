@@ -2,6 +2,7 @@ import {
   AudioModule,
   AudioQuality,
   type AudioRecorder,
+  getRecordingPermissionsAsync,
   IOSOutputFormat,
   type RecordingOptions,
   requestRecordingPermissionsAsync,
@@ -11,6 +12,7 @@ import { Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { PermissionsAndroid, Platform } from 'react-native';
 
+import { requestPermission as requestNotificationPermission } from '../notifications/devicePermission';
 import { type Capture, CAPTURE_BITS_PER_SEC, type Microphone, SILENCE_LEVEL_DB } from './types';
 
 const KEEP_AWAKE_TAG = 'recording';
@@ -104,11 +106,14 @@ export const deviceMicrophone: Microphone = {
   partDirectory: PART_DIRECTORY,
 
   async requestPermission() {
-    const { granted } = await requestRecordingPermissionsAsync();
-    if (granted && (await lacksNotificationPermission())) {
-      await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
+    // On Android even a request without a prompt pauses the activity, which engages the app lock.
+    const isGranted =
+      (await getRecordingPermissionsAsync()).granted ||
+      (await requestRecordingPermissionsAsync()).granted;
+    if (isGranted && (await lacksNotificationPermission())) {
+      await requestNotificationPermission();
     }
-    return granted;
+    return isGranted;
   },
 
   // Each part has its own recorder, so a late event of one part cannot end the next.

@@ -7,6 +7,7 @@ import {
   emitForegroundNotification,
   emitTap,
   PERMISSION_RESPONSES,
+  requestPermissionsAsync,
   resetSystemState,
   setNotificationChannelAsync,
   systemState,
@@ -40,6 +41,19 @@ describe('permission', () => {
       expect(await getPermission()).toBe(name);
     }
   );
+
+  it.each([
+    ['undetermined', 1],
+    ['granted', 0],
+    ['denied', 0],
+  ])('when %s, is requested %i times', async (name, expectedCount) => {
+    requestPermissionsAsync.mockClear();
+    systemState.permission = PERMISSION_RESPONSES[name];
+
+    await deviceLocalNotifications.requestPermission();
+
+    expect(requestPermissionsAsync).toHaveBeenCalledTimes(expectedCount);
+  });
 
   it('is denied when notifications are turned off despite a granted runtime permission', async () => {
     systemState.permission = { status: 'denied', granted: true, canAskAgain: true };

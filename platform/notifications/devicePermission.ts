@@ -31,8 +31,12 @@ export async function getPermission(): Promise<NotificationPermission> {
   return toPermission(await getPermissionsAsync());
 }
 
+/** On Android even a request without a prompt pauses the activity, which engages the app lock. */
 export async function requestPermission(): Promise<NotificationPermission> {
-  const permission = toPermission(await requestPermissionsAsync());
+  let permission = await getPermission();
+  if (permission === 'undetermined') {
+    permission = toPermission(await requestPermissionsAsync());
+  }
   listeners.forEach((listener) => listener(permission));
   return permission;
 }

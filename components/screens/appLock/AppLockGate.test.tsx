@@ -82,6 +82,17 @@ it('does not prompt again after a cancelled passcode screen', async () => {
   expect(screenLock.authenticateUser).toHaveBeenCalledTimes(1);
 });
 
+it('opens when the lock is disabled from the passcode screen', async () => {
+  await renderGate();
+
+  await setAppState('background');
+  await act(() =>
+    runtime.preferencesStore.getState().updatePreferences({ isAppLockEnabled: false })
+  );
+
+  expect(screen.getByText('Private minutes')).toBeVisible();
+});
+
 it('opens when the device no longer has a passcode', async () => {
   screenLock.isAvailable.mockResolvedValue(false);
   screenLock.authenticateUser.mockResolvedValue(false);

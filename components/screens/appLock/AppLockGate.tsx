@@ -6,6 +6,7 @@ import { Screen } from '~/components/ui/Screen';
 import { StateView } from '~/components/ui/StateView';
 import { WindowOverlay } from '~/components/ui/WindowOverlay';
 import { useAppLock } from '~/hooks/useAppLock';
+import { IsAppLockedContext } from '~/hooks/useIsScreenVisible';
 
 /** Covers `children` while the app is locked. They stay mounted, so typed text is kept. */
 export function AppLockGate({ children }: PropsWithChildren): ReactElement {
@@ -18,7 +19,7 @@ export function AppLockGate({ children }: PropsWithChildren): ReactElement {
         aria-hidden={isLocked}
         collapsable={false}
         style={{ flex: 1, opacity: isLocked ? 0 : 1 }}>
-        {children}
+        <IsAppLockedContext value={isLocked}>{children}</IsAppLockedContext>
       </View>
       {isLocked && (
         <WindowOverlay
