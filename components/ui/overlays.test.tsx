@@ -103,6 +103,20 @@ describe('ActionSheet', () => {
 
     expect(calls).toEqual(['close', 'share']);
   });
+
+  it('runs the action once when the dismissal is reported twice before a render', async () => {
+    const calls = renderActionSheet();
+    await pressButton('Share');
+    await advanceTime(300);
+    const { onDismiss } = screen.UNSAFE_getByType(Modal).props;
+
+    act(() => {
+      onDismiss();
+      onDismiss();
+    });
+
+    expect(calls).toEqual(['close', 'share']);
+  });
 });
 
 describe('TextPromptSheet', () => {

@@ -1,4 +1,4 @@
-import { useContext, useEffect, useEffectEvent, useId, useState } from 'react';
+import { useContext, useEffect, useEffectEvent, useId, useRef, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { useMotionDurationMs } from '../theme/useMotionDurationMs';
@@ -27,13 +27,16 @@ export function useSheetPresentation(
   const exitDurationMs = useMotionDurationMs();
   const [phase, setPhase] = useState<SheetPhase>('closed');
   const isQueued = phase !== 'closed';
+  // The modal's event and the timeout can both arrive before `phase` has rendered.
+  const isDismissingRef = useRef(false);
 
   if (isVisible && phase === 'closed') {
     setPhase('open');
   }
 
   function finishDismissal(): void {
-    if (phase === 'dismissing') {
+    if (isDismissingRef.current) {
+      isDismissingRef.current = false;
       setPhase('closed');
       onDismissed?.();
     }
@@ -52,7 +55,10 @@ export function useSheetPresentation(
     if (isVisible || phase !== 'open') {
       return undefined;
     }
-    const timer = setTimeout(() => setPhase('dismissing'), exitDurationMs);
+    const timer = setTimeout(() => {
+      isDismissingRef.current = true;
+      setPhase('dismissing');
+    }, exitDurationMs);
     return () => clearTimeout(timer);
   }, [isVisible, phase, exitDurationMs]);
 
