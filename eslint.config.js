@@ -47,6 +47,26 @@ const FUNCTION_STYLE_RESTRICTION = {
   message: 'NativeWind drops a function-valued style on the phone. Use an active: class.',
 };
 
+/** TypeScript, Jest and the browser accept these, so only a phone would show the failure. */
+const HERMES_MESSAGE = 'Hermes and the polyfills of Expo do not reliably provide it.';
+const HERMES_RESTRICTED_GLOBALS = ['Buffer', 'crypto', 'document', 'localStorage', 'window'];
+const HERMES_RESTRICTED_PROPERTIES = [
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { property: 'intersection', allowObjects: ['z'] },
+  { property: 'union', allowObjects: ['z'] },
+  { property: 'difference' },
+  { property: 'throwIfAborted' },
+  { property: 'toSorted' },
+];
+
+const DEV_GLOBAL_RESTRICTION = {
+  name: '__DEV__',
+  message: 'Pass a stand-in from the dev entry instead.',
+};
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -127,9 +147,20 @@ module.exports = defineConfig(
     ignores: NON_PRODUCT_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
+      'no-restricted-globals': ['error', DEV_GLOBAL_RESTRICTION],
+    },
+  },
+  {
+    ignores: [...NON_PRODUCT_FILES, 'functions/**'],
+    rules: {
       'no-restricted-globals': [
         'error',
-        { name: '__DEV__', message: 'Pass a stand-in from the dev entry instead.' },
+        DEV_GLOBAL_RESTRICTION,
+        ...HERMES_RESTRICTED_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_RESTRICTED_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
       ],
     },
   },

@@ -26,6 +26,9 @@ const TRANSFORMED_PACKAGE_PATTERNS = [
 const sharedConfig = {
   moduleNameMapper: {
     '\\.css$': '<rootDir>/tests/unit/emptyModule.js',
+    // Metro bundles this source. In the CommonJS build, Babel finds no gesture callback to workletize.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^~/(.*)$': '<rootDir>/$1',
   },
   modulePathIgnorePatterns: ['<rootDir>/out/'],
