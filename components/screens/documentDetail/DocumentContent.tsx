@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -69,14 +69,18 @@ export function DocumentContent({
     setSelectedTab(tabName);
   }
 
-  function openReference(nextReference: SegmentReference): void {
-    if (blockReason === null) {
-      player.startPlayback(findReferencedPositionMs(segments, nextReference));
-    } else {
-      setReference(nextReference);
-      setSelectedTab('transcript');
-    }
-  }
+  // The minutes are memoised, so that a tab switch does not render them again.
+  const openReference = useCallback(
+    (nextReference: SegmentReference) => {
+      if (blockReason === null) {
+        player.startPlayback(findReferencedPositionMs(segments, nextReference));
+      } else {
+        setReference(nextReference);
+        setSelectedTab('transcript');
+      }
+    },
+    [player, blockReason, segments]
+  );
 
   const isHeadingPinned =
     hasTranscript && !isLargeText && document.title.length <= MAX_PINNED_TITLE_LENGTH;

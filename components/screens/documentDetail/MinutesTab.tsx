@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 
 import type { GroupDocument } from '~/api/model/document';
 import { DocumentBody } from '~/components/shared/markdown/DocumentBody';
@@ -31,7 +31,7 @@ function PendingMinutes({ document }: Pick<MinutesProps, 'document'>): ReactElem
   return progress?.error ? null : <MinutesSkeleton />;
 }
 
-function Minutes({ document, onOpenReference }: MinutesProps): ReactElement {
+const Minutes = memo(function Minutes({ document, onOpenReference }: MinutesProps): ReactElement {
   const { id: documentId, groupId, body, keywords, segmentCount } = document;
   const hasTimedTranscript = segmentCount !== null && document.hasTimestamps;
 
@@ -55,7 +55,7 @@ function Minutes({ document, onOpenReference }: MinutesProps): ReactElement {
       <RelatedDocuments groupId={groupId} documentId={documentId} />
     </>
   );
-}
+});
 
 export function MinutesTab({ document, header, onOpenReference }: MinutesTabProps): ReactElement {
   const { id: documentId, groupId, recordingId, currentVersion } = document;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,6 +9,9 @@ import type { BodyBlock } from '~/lib/markdown/parseBlocks';
 import { BlockView } from './BlockView';
 import { groupBlocks } from './groupBlocks';
 
+/** More lines than a phone screen shows. The remaining ones render after the first frame. */
+const INITIAL_BLOCK_COUNT = 30;
+
 interface BlockListProps {
   blocks: BodyBlock[];
   onSeek?: (timeMs: number) => void;
@@ -17,13 +20,14 @@ interface BlockListProps {
 /** The content of one section, with a divider between its points. */
 export function BlockList({ blocks, onSeek }: BlockListProps): ReactElement {
   const { t } = useTranslation();
+  const blockCount = useDeferredValue(blocks.length, Math.min(blocks.length, INITIAL_BLOCK_COUNT));
 
   if (blocks.length === 0) {
     return <AppText color="muted">{t('documentDetail.body.emptySection')}</AppText>;
   }
   return (
     <View className="-my-3">
-      {groupBlocks(blocks).map((rowBlocks, rowIndex) => (
+      {groupBlocks(blocks.slice(0, blockCount)).map((rowBlocks, rowIndex) => (
         <View
           key={rowIndex}
           className={joinClassNames('gap-1 py-3', rowIndex > 0 && 'border-t border-border')}>
