@@ -4,6 +4,7 @@ import { getPollsQuery } from '~/api/service/polls';
 import { getPinnedPostsQuery, getPostsQuery } from '~/api/service/posts';
 import { type FeedFilter, type FeedItem, mergeFeed } from '~/lib/board/feed';
 
+import { useMembers } from './useGroups';
 import { type PagedQueryResult, usePagedQuery } from './usePagedQuery';
 import { useQuery } from './useQuery';
 
@@ -17,6 +18,8 @@ export function useBoardFeed(groupId: string, filter: FeedFilter): PagedQueryRes
   const pinnedPosts = useQuery(hasPosts ? getPinnedPostsQuery(groupId) : null);
   const posts = usePagedQuery(hasPosts ? getPostsQuery(groupId, postKind) : null, PAGE_SIZE);
   const polls = usePagedQuery(hasPolls ? getPollsQuery(groupId) : null, PAGE_SIZE);
+  // Caches the authors' names even while the feed is empty, for a first post written offline.
+  useMembers(groupId);
 
   const sources = compact([hasPosts && pinnedPosts, hasPosts && posts, hasPolls && polls]);
   const items = mergeFeed(sources, filter);

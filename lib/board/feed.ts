@@ -1,4 +1,4 @@
-import { orderBy, partition, uniqBy } from 'es-toolkit';
+import { partition, uniqBy } from 'es-toolkit';
 
 import type { Poll } from '~/api/model/poll';
 import type { Post, PostKind } from '~/api/model/post';
@@ -31,6 +31,11 @@ export function getFeedKey(item: FeedItem): string {
   return `${isPoll(item) ? 'polls' : 'posts'}/${item.id}`;
 }
 
+/** Breaks a tie by descending id, as the Firestore queries do. */
+function compareNewestFirst(left: FeedItem, right: FeedItem): number {
+  return right.createdAt.getTime() - left.createdAt.getTime() || (left.id < right.id ? 1 : -1);
+}
+
 /** Returns the time before which `source` can have rows that are not loaded. */
 function getPageBoundaryMs({ data, hasMore }: FeedSource): number {
   const oldestItem = data?.at(-1);
@@ -46,7 +51,7 @@ export function mergeFeed(sources: FeedSource[], filter: FeedFilter): FeedItem[]
   const matchingItems = sources
     .flatMap(({ data }) => data ?? [])
     .filter((item) => filter === 'all' || getFeedKind(item) === filter);
-  const items = orderBy(uniqBy(matchingItems, getFeedKey), ['createdAt', 'id'], ['desc', 'desc']);
+  const items = uniqBy(matchingItems, getFeedKey).sort(compareNewestFirst);
   const [pinnedItems, otherItems] = partition(items, isPinned);
   return [
     ...pinnedItems,

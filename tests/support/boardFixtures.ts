@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns';
 
-export function createPostFields(overrides) {
+export function createPostFields(overrides = {}) {
   return {
     groupId: 'team',
     authorId: 'minsu',
@@ -15,7 +15,7 @@ export function createPostFields(overrides) {
   };
 }
 
-export function createCommentFields(overrides) {
+export function createCommentFields(overrides = {}) {
   return {
     postId: 'post',
     authorId: 'minsu',
@@ -26,7 +26,7 @@ export function createCommentFields(overrides) {
   };
 }
 
-export function createPollFields(overrides) {
+export function createPollFields(overrides = {}) {
   return {
     groupId: 'team',
     question: 'Where is the party?',

@@ -9,6 +9,7 @@ import { AppText } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
 import { FormTextField } from '~/components/ui/FormTextField';
 import { IconButton } from '~/components/ui/IconButton';
+import { useIsLargeText } from '~/components/ui/theme/useIsLargeText';
 
 interface OptionFieldsProps {
   form: UseFormReturn<PollFormValues, unknown, PollInput>;
@@ -16,6 +17,7 @@ interface OptionFieldsProps {
 
 export function OptionFields({ form }: OptionFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'options' });
   const lastIndex = fields.length - 1;
 
@@ -47,7 +49,7 @@ export function OptionFields({ form }: OptionFieldsProps): ReactElement {
               color="muted"
               label={t('board.pollForm.removeOption', { number: index + 1 })}
               onPress={() => remove(index)}
-              className="mt-7"
+              className={isLargeText ? 'mt-12' : 'mt-7'}
             />
           )}
         </View>

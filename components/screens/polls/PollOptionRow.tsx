@@ -72,9 +72,14 @@ export function PollOptionRow({
         />
       </View>
       <View className="flex-row items-center gap-2 px-3 py-2.5">
-        {isSelected && <Icon name={SELECTION_ICONS[role].selected} size={20} color="accent-text" />}
-        {!isSelected && !isClosed && (
-          <Icon name={SELECTION_ICONS[role].unselected} size={20} color="muted" />
+        {isSelected ? (
+          <Icon name={SELECTION_ICONS[role].selected} size={20} color="accent-text" />
+        ) : (
+          <Icon
+            name={SELECTION_ICONS[role].unselected}
+            size={20}
+            color={isClosed ? 'border' : 'muted'}
+          />
         )}
         <View className={joinClassNames('flex-1', !isLargeText && 'flex-row items-center gap-2')}>
           <AppText weight={isClosed && isLeading ? 'semibold' : 'regular'} className="shrink grow">

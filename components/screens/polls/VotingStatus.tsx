@@ -31,9 +31,6 @@ export function VotingStatus({
   const { data: members = [] } = useMembers(groupId);
 
   function getHint(): string {
-    if (isPollPending) {
-      return t('board.poll.hints.unsent');
-    }
     if (isSending) {
       return t('board.poll.hints.sending');
     }
@@ -46,6 +43,9 @@ export function VotingStatus({
   }
 
   function getStatusText(): string {
+    if (isPollPending) {
+      return t('board.poll.unsent');
+    }
     if (!votes) {
       return t(isOnline ? 'board.poll.loadingVotes' : 'board.poll.votesNeedNetwork');
     }
