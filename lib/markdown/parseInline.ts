@@ -3,6 +3,8 @@ import type { Nodes } from 'mdast';
 import { parseMarkdown } from './parseMarkdown';
 
 const INLINE_SYNTAX_PATTERN = /[\\`*_[<]|&#?\w+;/;
+/** Matches a backslash, and captures the ASCII punctuation character that it escapes. */
+const ESCAPE_PATTERN = /\\([!-/:-@[-`{-~])/g;
 const SAFE_URL_PATTERN = /^(?:https?:\/\/|mailto:)/i;
 /** Matches a code span, or an asterisk between digits with the first digit captured. */
 const MULTIPLICATION_PATTERN = /`[^`]*`|(\d)\*(?=\d)/g;
@@ -59,10 +61,13 @@ function countDelimiters(markdown: string): number {
   return markdown.replace(/\\.|[^*_[\]`]/g, '').length;
 }
 
-/** Parses the inline syntax of one line. Only a line that has such syntax reaches the parser. */
+/** Parses the inline syntax of one line. Plain or merely escaped text skips the slow parser. */
 export function parseInline(markdown: string): InlineSpan[] {
-  if (!INLINE_SYNTAX_PATTERN.test(markdown) || countDelimiters(markdown) > MAX_DELIMITER_COUNT) {
-    return markdown === '' ? [] : [{ text: markdown }];
+  if (!INLINE_SYNTAX_PATTERN.test(markdown.replace(ESCAPE_PATTERN, ' '))) {
+    return markdown === '' ? [] : [{ text: markdown.replace(ESCAPE_PATTERN, '$1') }];
+  }
+  if (countDelimiters(markdown) > MAX_DELIMITER_COUNT) {
+    return [{ text: markdown }];
   }
   // As the content of a heading, `markdown` cannot start another block.
   const source = `# ${escapeMultiplications(markdown)} #`;

@@ -1,0 +1,25 @@
+import fc from 'fast-check';
+
+import { parseInline } from './parseInline';
+import { parseMarkdown } from './parseMarkdown';
+
+describe('parseInline', () => {
+  it('unescapes text as the CommonMark parser does', () => {
+    const escapedCharacter = fc
+      .string({ unit: 'grapheme-ascii', minLength: 1, maxLength: 1 })
+      .map((character) => `\\${character}`);
+    const fragment = fc.oneof(escapedCharacter, fc.constantFrom('가', ' ', '&', 'amp;'));
+    const property = fc.property(fc.string({ unit: fragment }), (fragments) => {
+      const markdown = `a${fragments}z`;
+      const expectedText = parseMarkdown(markdown).children[0].children[0].value;
+
+      expect(parseInline(markdown)).toEqual([{ text: expectedText }]);
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 300 });
+  });
+
+  it('parses the emphasis after an escaped backslash', () => {
+    expect(parseInline('\\\\*a*')).toEqual([{ text: '\\' }, { text: 'a', isItalic: true }]);
+  });
+});
