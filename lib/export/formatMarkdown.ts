@@ -29,10 +29,40 @@ function formatCode(code: string): string {
   return longestRun ? `\`${longestRun} ${code} ${longestRun}\`` : `\`${code}\``;
 }
 
-function formatSpan({ text, isBold, isItalic, isCode, url }: InlineSpan): string {
-  const marker = (isBold ? '**' : '') + (isItalic ? '*' : '');
+/** CommonMark ignores a marker between punctuation and a letter, as in `**예산(안)**을`. */
+function needsHtmlEmphasis(previousText: string, content: string, nextText: string): boolean {
+  return [
+    previousText.slice(-1) + content.slice(0, 1),
+    nextText.slice(0, 1) + content.slice(-1),
+  ].some((characters) => /^[\p{L}\p{N}][\p{P}\p{S}]$/u.test(characters));
+}
+
+function formatEmphasis(
+  content: string,
+  { isBold, isItalic }: InlineSpan,
+  usesHtml: boolean
+): string {
+  let markup = content;
+  if (isItalic) {
+    markup = usesHtml ? `<em>${markup}</em>` : `*${markup}*`;
+  }
+  if (isBold) {
+    markup = usesHtml ? `<strong>${markup}</strong>` : `**${markup}**`;
+  }
+  return markup;
+}
+
+function formatSpan(span: InlineSpan, index: number, spans: InlineSpan[]): string {
+  const { text, isCode, url } = span;
   const content = isCode ? formatCode(text) : escapeText(text);
-  const styledContent = transformTrimmed(content, (trimmedText) => marker + trimmedText + marker);
+  const usesHtml = needsHtmlEmphasis(
+    spans[index - 1]?.text ?? '',
+    content,
+    spans[index + 1]?.text ?? ''
+  );
+  const styledContent = transformTrimmed(content, (trimmedText) =>
+    formatEmphasis(trimmedText, span, usesHtml)
+  );
   return url ? `[${styledContent}](<${url.replace(/[\\<>]/g, '\\$&')}>)` : styledContent;
 }
 

@@ -1,5 +1,12 @@
 import { range, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
+import {
+  BufferTarget,
+  EncodedPacket,
+  EncodedVideoPacketSource,
+  Mp4OutputFormat,
+  Output,
+} from 'mediabunny';
 
 import { LIMITS } from '~/api/model/limits';
 import { readAudioFile } from '~/functions/src/recordings/audioFile';
@@ -16,6 +23,18 @@ function inspectContent(content) {
 
 async function createSilentM4a(durationMs) {
   return (await readAudioFile(createSilentAdts(durationMs), Infinity)).audio;
+}
+
+async function createVideo() {
+  const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
+  const source = new EncodedVideoPacketSource('vp9');
+  output.addVideoTrack(source);
+  await output.start();
+  await source.add(new EncodedPacket(new Uint8Array(16), 'key', 0, 1), {
+    decoderConfig: { codec: 'vp09.00.10.08', codedWidth: 16, codedHeight: 16 },
+  });
+  await output.finalize();
+  return output.target.buffer;
 }
 
 describe('audio', () => {
@@ -76,6 +95,10 @@ describe('audio', () => {
     const truncatedAudio = (await createSilentM4a(12_000)).slice(0, 100);
 
     expect(await inspectContent(truncatedAudio)).toMatchObject({ cause: 'audio-unreadable' });
+  });
+
+  it('rejects an MP4 with a video track', async () => {
+    expect(await inspectContent(await createVideo())).toMatchObject({ cause: 'video' });
   });
 
   it('rejects a WAV without samples', async () => {

@@ -11,7 +11,7 @@ const HEADER_BYTES = 4096;
 /** PDF, RTF, HTML, XML and JSON can be valid UTF-8, and their markup would be imported as speech. */
 const MARKUP_SIGNATURE_PATTERN = /^\s*(?:%PDF-|\{\\rtf|<(?:\?xml|!doctype|html)|[{[]\s*["{])/i;
 
-/** Only UTF-16, which starts with the byte 0xFE or 0xFF, is text with zero bytes. */
+/** A zero byte marks a binary file, unless the file starts with a UTF-16 byte order mark. */
 function isPlainText(header: Uint8Array): boolean {
   const hasUtf16Mark = [0xfe, 0xff].every((byte) => header.subarray(0, 2).includes(byte));
   const isBinary = header.includes(0) && !hasUtf16Mark;

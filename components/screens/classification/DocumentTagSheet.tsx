@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { classifyDocumentCallable } from '~/api/model/classification';
 import type { GroupDocument } from '~/api/model/document';
 import { LIMITS } from '~/api/model/limits';
+import { useToastAction } from '~/components/shared/useToastAction';
 import { BottomSheet } from '~/components/ui/BottomSheet';
 import { Button } from '~/components/ui/Button';
 import { InlineNotice } from '~/components/ui/InlineNotice';
 import { ListCard } from '~/components/ui/ListCard';
 import { ListRow } from '~/components/ui/ListRow';
 import { OptionRow } from '~/components/ui/OptionRow';
-import { useToastAction } from '~/components/shared/useToastAction';
 import { useCallable } from '~/hooks/useCallable';
 import { useTags } from '~/hooks/useClassification';
 

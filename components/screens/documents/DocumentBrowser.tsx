@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { GroupDocument } from '~/api/model/document';
 import { QueryView } from '~/components/shared/QueryView';
@@ -52,7 +52,10 @@ export function DocumentBrowser({
   }
   if (isEmpty) {
     return (
-      <>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow pb-12">
         <View className="px-4 pt-2">{header}</View>
         <StateView
           illustration="documents"
@@ -61,7 +64,7 @@ export function DocumentBrowser({
           primaryAction={{ icon: 'mic', label: t('documents.add.record'), onPress: onRecord }}
           secondaryAction={{ label: t('documents.add.template'), onPress: onStartFromTemplate }}
         />
-      </>
+      </ScrollView>
     );
   }
   return (

@@ -3,15 +3,12 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GroupDocument } from '~/api/model/document';
-import { InlineNotice } from '~/components/ui/InlineNotice';
-import { ListSkeleton } from '~/components/ui/ListSkeleton';
+import { NextPageStatus } from '~/components/shared/NextPageStatus';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { LIST_CONTENT_STYLE } from '~/components/ui/theme/layout';
 import { useDateFormatter } from '~/hooks/useDateFormatter';
 import { useTaskTallies } from '~/hooks/useDocumentList';
 import type { PagedQueryResult } from '~/hooks/usePagedQuery';
-import { useIsOnline } from '~/hooks/useRuntime';
-import { useSession } from '~/hooks/useSession';
 import { createListItems, type DocumentListItem } from '~/lib/documents/createListItems';
 
 import { DocumentRow } from './DocumentRow';
@@ -21,27 +18,6 @@ interface DocumentListProps {
   groupId: string;
   result: PagedQueryResult<GroupDocument>;
   header: ReactElement | null;
-}
-
-function NextPageStatus({
-  result: { hasMore, error },
-}: Pick<DocumentListProps, 'result'>): ReactElement | null {
-  const { t } = useTranslation();
-  const { queryCache } = useSession();
-  const isOnline = useIsOnline();
-
-  if (error) {
-    const action = { label: t('common.retry'), onPress: () => queryCache.retryFailedQueries() };
-    return <InlineNotice tone="error" message={t(`errors.${error.code}`)} action={action} />;
-  }
-  if (!hasMore) {
-    return null;
-  }
-  return isOnline ? (
-    <ListSkeleton rowCount={1} />
-  ) : (
-    <InlineNotice tone="info" message={t('documents.olderNeedNetwork')} />
-  );
 }
 
 export function DocumentList({ groupId, result, header }: DocumentListProps): ReactElement {
@@ -78,7 +54,9 @@ export function DocumentList({ groupId, result, header }: DocumentListProps): Re
       getItemType={({ kind }) => kind}
       renderItem={renderItem}
       ListHeaderComponent={header}
-      ListFooterComponent={<NextPageStatus result={result} />}
+      ListFooterComponent={
+        <NextPageStatus result={result} offlineMessage={t('documents.olderNeedNetwork')} />
+      }
       onEndReached={loadMore}
       onEndReachedThreshold={2}
       // By default FlashList would keep a document that arrives at the top out of view.

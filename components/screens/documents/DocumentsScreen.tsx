@@ -26,6 +26,7 @@ export function DocumentsScreen({ groupId }: GroupTabProps): ReactElement {
   const controls = useDocumentFilter(groupId);
   const result = useDocumentList(groupId, controls.filter);
   const isGroupEmpty = !controls.isFiltered && result.data?.length === 0;
+  const hasNoMatch = controls.isFiltered && result.data?.length === 0;
 
   function openRecordTab(): void {
     navigation.navigate('GroupHome', { groupId, screen: 'Record' });
@@ -61,10 +62,12 @@ export function DocumentsScreen({ groupId }: GroupTabProps): ReactElement {
             onRecord={openRecordTab}
             onStartFromTemplate={() => setNewDocumentStep('template')}
           />
-          <FloatingAddButton
-            label={t('documents.add.title')}
-            onPress={() => setNewDocumentStep('source')}
-          />
+          {!hasNoMatch && (
+            <FloatingAddButton
+              label={t('documents.add.title')}
+              onPress={() => setNewDocumentStep('source')}
+            />
+          )}
         </>
       ) : (
         <SearchResults

@@ -30,41 +30,42 @@ export interface FilterControls {
   clearSelection: () => void;
 }
 
-/** Holds the state of the filter chips. A project or tag that is deleted stops filtering. */
-export function useDocumentFilter(groupId: string): FilterControls {
+function useDateFilterLabel(dateFilter: DateFilter | null): string | undefined {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
+  if (dateFilter === null) {
+    return undefined;
+  }
+  if (typeof dateFilter === 'string') {
+    return t(`documents.filter.presets.${dateFilter}`);
+  }
+  const firstDay = formatDate(dateFilter.firstDay, 'date');
+  const lastDay = formatDate(dateFilter.lastDay, 'date');
+  return firstDay === lastDay
+    ? firstDay
+    : t('documents.filter.custom.label', { firstDay, lastDay });
+}
+
+/** Holds the state of the filter chips. A project or tag that is deleted stops filtering. */
+export function useDocumentFilter(groupId: string): FilterControls {
   const today = useToday();
   const [selection, setSelection] = useState(EMPTY_SELECTION);
   const project = useProjects(groupId).data?.find(({ id }) => id === selection.project);
   const tag = useTags(groupId).data?.find(({ id }) => id === selection.tag);
   const projectId = project?.id ?? null;
   const tagId = tag?.id ?? null;
+  const tagLabel = tag && formatTagLabel(tag);
   const { date } = selection;
+  const dateLabel = useDateFilterLabel(date);
 
   const filter = useMemo(
     () => ({ projectId, tagId, dateRange: date && getDateRange(date, today) }),
     [projectId, tagId, date, today]
   );
 
-  function formatDateFilter(dateFilter: DateFilter): string {
-    if (typeof dateFilter === 'string') {
-      return t(`documents.filter.presets.${dateFilter}`);
-    }
-    const firstDay = formatDate(dateFilter.firstDay, 'date');
-    const lastDay = formatDate(dateFilter.lastDay, 'date');
-    return firstDay === lastDay
-      ? firstDay
-      : t('documents.filter.custom.label', { firstDay, lastDay });
-  }
-
   return {
     filter,
-    labels: {
-      project: project?.name,
-      date: date ? formatDateFilter(date) : undefined,
-      tag: tag && formatTagLabel(tag),
-    },
+    labels: { project: project?.name, date: dateLabel, tag: tagLabel },
     isFiltered: Object.values(filter).some((value) => value !== null),
     updateSelection: (changes) => setSelection((current) => ({ ...current, ...changes })),
     clearSelection: () => setSelection(EMPTY_SELECTION),

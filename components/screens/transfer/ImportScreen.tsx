@@ -1,5 +1,5 @@
 import { min } from 'date-fns';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -31,7 +31,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
   const [changedOptions, setChangedOptions] = useState<RecordingOptions>();
   const options = changedOptions ?? rememberedOptions;
 
-  const { selection, pickAction } = useImportFile(({ modifiedAt }) => suggestDate(modifiedAt));
+  const { selection, pickAction } = useImportFile();
   const submitImport = useSubmitImport(groupId, selection, options);
   const { form, submitProps } = useValidatedForm({
     schema: importDetailsSchema,
@@ -48,12 +48,13 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
     name: 'startedAt',
   });
   const kind = selection?.result?.kind;
+  const modifiedAt = selection?.file.modifiedAt;
 
-  function suggestDate(date: Date): void {
-    if (!dateState.isDirty) {
-      form.resetField('startedAt', { defaultValue: min([date, new Date()]) });
+  useEffect(() => {
+    if (modifiedAt && !form.getFieldState('startedAt').isDirty) {
+      form.resetField('startedAt', { defaultValue: min([modifiedAt, new Date()]) });
     }
-  }
+  }, [form, modifiedAt]);
 
   if (!selection || kind === undefined || kind === 'rejection') {
     return (

@@ -9,14 +9,14 @@ import type { PickedFile } from '~/platform/filePicker/types';
 
 export interface FileSelection {
   file: PickedFile;
-  /** One id for each file, so a retry creates no duplicate and another file is never taken for one. */
+  /** Generated for each file, because the server ignores a request that repeats an id. */
   documentId: string;
   /** `null` until the file has been read. */
   result: FileContent | FileRejection | null;
 }
 
 /** Holds the picked file, and deletes its copy when it is replaced or the screen closes. */
-export function useImportFile(onPick: (file: PickedFile) => void): {
+export function useImportFile(): {
   selection: FileSelection | null;
   pickAction: Action<[]>;
 } {
@@ -29,7 +29,6 @@ export function useImportFile(onPick: (file: PickedFile) => void): {
   const pickAction = useAction(async () => {
     const file = await services.filePicker.pickFile();
     if (file) {
-      onPick(file);
       const documentId = generateId(backend);
       setSelection({ file, documentId, result: null });
       setSelection({ file, documentId, result: await inspectFile(file) });
