@@ -1,7 +1,8 @@
-const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getSentryExpoConfig(__dirname), {
+const createBaseConfig = require('./metro.base.config');
+
+module.exports = withNativeWind(createBaseConfig(__dirname), {
   input: './global.css',
   inlineRem: 16,
 });

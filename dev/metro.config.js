@@ -1,11 +1,12 @@
 const path = require('node:path');
 
-const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withNativeWind } = require('nativewind/metro');
+
+const createBaseConfig = require('../metro.base.config');
 
 const repositoryRoot = path.dirname(__dirname);
 
-const config = getSentryExpoConfig(__dirname);
+const config = createBaseConfig(__dirname);
 config.watchFolders = [repositoryRoot];
 
 module.exports = withNativeWind(config, {
