@@ -55,7 +55,7 @@ export function GroupTabBar({
                 color={isSelected ? 'gradient' : 'muted'}
               />
               <View className="absolute -top-1.5 left-4 w-12 items-start">
-                <CountBadge count={count} />
+                <CountBadge count={count} maxScale={1} />
               </View>
             </View>
             <AppText

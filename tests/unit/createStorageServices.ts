@@ -1,10 +1,15 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 
+import type { Cipher, Keychain, KeyValueStore } from '~/platform/storage/types';
+
+// Benchmarks import this file, and are type-checked without Jest's globals.
+declare const jest: { fn: () => (error: unknown) => void };
+
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
 /** AES-256-GCM in the layout that expo-crypto uses: nonce, ciphertext, tag. */
-export const nodeCipher = {
+export const nodeCipher: Cipher = {
   generateKey: async () => randomBytes(32).toString('base64'),
 
   async importKey(keyBase64) {
@@ -30,8 +35,8 @@ export const nodeCipher = {
 
 /** In-memory storage services. `items` and `secrets` are the raw AsyncStorage and keychain. */
 export function createStorageServices({
-  items = new Map(),
-  secrets = new Map(),
+  items = new Map<string, string>(),
+  secrets = new Map<string, string>(),
   reportError = jest.fn(),
 } = {}) {
   return {
@@ -45,11 +50,11 @@ export function createStorageServices({
       multiSet: async (entries) => entries.forEach(([key, value]) => items.set(key, value)),
       getAllKeys: async () => [...items.keys()],
       multiRemove: async (keys) => keys.forEach((key) => items.delete(key)),
-    },
+    } satisfies KeyValueStore,
     keychain: {
       getSecret: async (name) => secrets.get(name) ?? null,
       setSecret: async (name, value) => void secrets.set(name, value),
       deleteSecret: async (name) => void secrets.delete(name),
-    },
+    } satisfies Keychain,
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type FlatList, View } from 'react-native';
 
 import { QueryView } from '~/components/shared/QueryView';
+import { useMemberLookup } from '~/components/shared/useMemberLookup';
 import { Screen } from '~/components/ui/Screen';
 import { StateView } from '~/components/ui/StateView';
 import { useChatHistory, useFirstUnreadId, useOutgoingMessages } from '~/hooks/useChatMessages';
@@ -20,6 +21,7 @@ import { TypingIndicator } from './TypingIndicator';
 export function ChatScreen({ groupId }: GroupTabProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlatList<ChatRow>>(null);
+  const getMember = useMemberLookup(groupId);
   const history = useChatHistory(groupId);
   const outgoingMessages = useOutgoingMessages(groupId, history);
   const firstUnreadId = useFirstUnreadId(groupId, history);
@@ -33,7 +35,7 @@ export function ChatScreen({ groupId }: GroupTabProps): ReactElement {
       {outgoingMessages.map((message) => (
         <OutgoingMessageRow key={message.localId} groupId={groupId} message={message} />
       ))}
-      <TypingIndicator groupId={groupId} userIds={typingUserIds} />
+      <TypingIndicator getMember={getMember} userIds={typingUserIds} />
     </View>
   );
 
@@ -42,7 +44,7 @@ export function ChatScreen({ groupId }: GroupTabProps): ReactElement {
       {hasMessages ? (
         <MessageList
           listRef={listRef}
-          groupId={groupId}
+          getMember={getMember}
           history={history}
           firstUnreadId={firstUnreadId}
           footer={footer}

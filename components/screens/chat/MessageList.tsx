@@ -1,7 +1,7 @@
 import { type ReactElement, type RefObject, useMemo, useState } from 'react';
 import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 
-import { useMemberLookup } from '~/components/shared/useMemberLookup';
+import type { MemberLabel } from '~/components/shared/useMemberLookup';
 import { useMotionDurationMs } from '~/components/ui/theme/useMotionDurationMs';
 import type { ChatHistory } from '~/hooks/useChatMessages';
 import { useSession } from '~/hooks/useSession';
@@ -21,7 +21,7 @@ const SCROLL_ANCHORING = {
 
 interface MessageListProps {
   listRef: RefObject<FlatList<ChatRow> | null>;
-  groupId: string;
+  getMember: (userId: string | null) => MemberLabel;
   history: ChatHistory;
   firstUnreadId: string | undefined;
   /** Drawn below the newest message. */
@@ -34,13 +34,12 @@ interface MessageListProps {
  */
 export function MessageList({
   listRef,
-  groupId,
+  getMember,
   history,
   firstUnreadId,
   footer,
 }: MessageListProps): ReactElement {
   const { userId } = useSession();
-  const getMember = useMemberLookup(groupId);
   const isAnimated = useMotionDurationMs() > 0;
   const { data: messages = [], loadMore } = history;
   const rows = useMemo(() => createChatRows(messages, firstUnreadId), [messages, firstUnreadId]);

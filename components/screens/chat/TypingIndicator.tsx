@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useMemberLookup } from '~/components/shared/useMemberLookup';
+import type { MemberLabel } from '~/components/shared/useMemberLookup';
 import { AppText } from '~/components/ui/AppText';
 import { MotionView } from '~/components/ui/MotionView';
 
@@ -11,14 +11,13 @@ const PULSE_DURATION_MS = 500;
 const DOT_DELAYS_MS = [0, 160, 320];
 
 interface TypingIndicatorProps {
-  groupId: string;
+  getMember: (userId: string | null) => MemberLabel;
   userIds: string[];
 }
 
 /** Keeps its height while nobody is typing, so that the messages do not move. */
-export function TypingIndicator({ groupId, userIds }: TypingIndicatorProps): ReactElement {
+export function TypingIndicator({ getMember, userIds }: TypingIndicatorProps): ReactElement {
   const { t } = useTranslation();
-  const getMember = useMemberLookup(groupId);
   const isMotionReduced = useReducedMotion();
   const [firstUserId, ...otherUserIds] = userIds;
 

@@ -5,6 +5,8 @@ import { MESSAGE_PAGE_SIZE } from '~/api/service/chat';
 import type { ChatRow } from '~/lib/chat/chatRows';
 
 const LAYOUT_DELAY_MS = 50;
+/** Shows the end of the last read message above the marker. */
+const MARKER_MARGIN_POINTS = 32;
 
 interface ScrollFailure {
   highestMeasuredFrameIndex: number;
@@ -24,7 +26,12 @@ export function useScrollToUnreadMarker(
     // An older marker appears with a page that the user is scrolling to, and must not move the list.
     if (markerIndex !== -1 && markerIndex < MESSAGE_PAGE_SIZE - 1) {
       // The list is inverted, so position 1 is its top edge.
-      listRef.current?.scrollToIndex({ index: markerIndex, viewPosition: 1, animated: false });
+      listRef.current?.scrollToIndex({
+        index: markerIndex,
+        viewPosition: 1,
+        viewOffset: -MARKER_MARGIN_POINTS,
+        animated: false,
+      });
     }
   });
 
