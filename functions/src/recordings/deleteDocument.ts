@@ -22,6 +22,7 @@ import {
   getRecordingReference,
   getTombstoneReference,
 } from './recordingEntities';
+import { deleteNotifications } from '../notifications/deleteNotifications';
 
 const EMPTY_TASK_SOURCE = {
   documentId: null,
@@ -57,8 +58,13 @@ async function deleteLinks(groupId: string, documentId: string): Promise<void> {
 }
 
 async function clearTaskSources(groupId: string, documentId: string): Promise<void> {
+  const query = queryByDocumentId(groupId, documentId, 'tasks');
+  // Most calls repeat a deletion and find no task, so they need no transaction.
+  if ((await listReferences(query)).length === 0) {
+    return;
+  }
   await getFirestore().runTransaction(async (transaction) => {
-    const tasks = await transaction.get(queryByDocumentId(groupId, documentId, 'tasks'));
+    const tasks = await transaction.get(query);
     tasks.docs.forEach((task) => transaction.update(task.ref, EMPTY_TASK_SOURCE));
   });
 }
@@ -75,6 +81,7 @@ export async function deleteDependentData(
     deleteQueryResults(queryByDocumentId(groupId, documentId, 'passages')),
     deleteLinks(groupId, documentId),
     clearTaskSources(groupId, documentId),
+    deleteNotifications({ groupId, subjectType: 'document', subjectId: documentId }),
   ]);
   await deleteAudioObjects({ groupId, recordingId: documentId }, storage);
 }
