@@ -41,7 +41,7 @@ export function MemberRow({ member, color, isUpdating, onPress }: MemberRowProps
       {!isLargeText && <Avatar name={displayName} color={color} size={40} />}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <AppText variant="rowTitle" className="shrink">
+          <AppText variant="rowTitle" className="max-w-full">
             {name}
           </AppText>
           {roleLabel !== null && <Badge label={roleLabel} />}
