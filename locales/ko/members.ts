@@ -38,7 +38,7 @@ export const members = {
     title: '관리자 해제',
     onlyAdmin: '먼저 다른 멤버를 관리자로 지정해 주세요.',
     question: '{{name}} 님의 관리자 권한을 해제할까요?',
-    message: '멤버로는 그대로 남아요. 권한은 다른 관리자만 되돌려 줄 수 있어요.',
+    message: '{{name}} 님은 멤버로 그대로 남아요. 권한은 다른 관리자만 되돌려 줄 수 있어요.',
     confirm: '해제하기',
   },
   remove: {
