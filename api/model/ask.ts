@@ -14,7 +14,7 @@ export const ASK_REQUEST_TIMEOUT_MS = 120_000;
 
 export const questionSchema = createTextSchema(LIMITS.questionLength);
 
-export const citationSchema = documentKeySchema.extend({
+const citationSchema = documentKeySchema.extend({
   documentTitle: z.string(),
   meetingDate: dateSchema,
   quote: z.string(),
@@ -25,7 +25,7 @@ export const citationSchema = documentKeySchema.extend({
 });
 export type Citation = z.infer<typeof citationSchema>;
 
-export const answerSchema = z.object({
+const answerSchema = z.object({
   /** `citationIndexes` are indexes in `citations`; each sentence has at least one. */
   sentences: z.array(z.object({ text: z.string(), citationIndexes: z.array(z.int()) })),
   citations: z.array(citationSchema),

@@ -7,7 +7,7 @@ import { LIMITS } from './limits';
 
 const MAX_BASE64_LENGTH = Math.ceil(LIMITS.captionChunkBytes / 3) * 4;
 
-export const captionSchema = z.object({ text: z.string(), translation: z.string().nullable() });
+const captionSchema = z.object({ text: z.string(), translation: z.string().nullable() });
 export type Caption = z.infer<typeof captionSchema>;
 
 export const translateCaptionCallable = defineCallable(

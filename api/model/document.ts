@@ -4,7 +4,7 @@ import { defineCallable, emptyResponseSchema } from './callable';
 import { dateSchema, idSchema } from './fields';
 import { templateSchema } from './template';
 
-export const speakerSchema = z.object({
+const speakerSchema = z.object({
   /** Equals `speakerLabel` in the transcript. */
   label: z.string(),
   /** `null` shows as "Speaker n", numbered by the index in `speakers`. */
@@ -14,7 +14,7 @@ export const speakerSchema = z.object({
 });
 export type Speaker = z.infer<typeof speakerSchema>;
 
-export const referencedSourceSchema = z.object({
+const referencedSourceSchema = z.object({
   title: z.string(),
   segmentIndex: z.int().nullable(),
   startMs: z.number().nullable(),

@@ -49,7 +49,6 @@ export const inviteCodeSchema = z
 export const groupKeySchema = z.object({ groupId: idSchema });
 
 export const groupInputSchema = z.object({ name: groupNameSchema, type: groupTypeSchema });
-export type GroupInput = z.infer<typeof groupInputSchema>;
 
 /** The client generates `groupId`, so a repeated request creates one group. */
 export const createGroupCallable = defineCallable(

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineCallable, emptyResponseSchema } from './callable';
-import { dateSchema, idSchema, titleSchema } from './fields';
+import { dateSchema, idSchema } from './fields';
 import { contentLanguageSchema, interfaceLanguageSchema, spokenLanguageSchema } from './language';
 import { LIMITS } from './limits';
 import { templateSchema } from './template';
@@ -62,7 +62,7 @@ export const recordingSchema = recordingOptionsSchema.extend({
   groupId: idSchema,
   ownerId: idSchema,
   /** A title from the user or a calendar event, which the generated title does not replace. */
-  title: titleSchema.nullable(),
+  title: z.string().nullable(),
   interfaceLanguage: interfaceLanguageSchema,
   startedAt: dateSchema,
   timeZone: z.string(),
@@ -85,7 +85,7 @@ export type Recording = z.infer<typeof recordingSchema>;
 export const mediaKeySchema = z.object({ groupId: idSchema, recordingId: idSchema });
 export type MediaKey = z.infer<typeof mediaKeySchema>;
 
-export const signedUrlSchema = z.object({ url: z.string(), expiresAt: dateSchema });
+const signedUrlSchema = z.object({ url: z.string(), expiresAt: dateSchema });
 export type SignedUrl = z.infer<typeof signedUrlSchema>;
 
 export const createUploadUrlCallable = defineCallable(

@@ -16,7 +16,7 @@ const searchRequestSchema = z.object({
 export type SearchRequest = z.infer<typeof searchRequestSchema>;
 
 /** One line of a document's searchable plain text. */
-export const searchLineSchema = z.object({
+const searchLineSchema = z.object({
   source: z.enum(['heading', 'body', 'keyword', 'transcript', 'translation']),
   text: z.string(),
   /** Set for a transcript line and its translation. */
@@ -25,7 +25,7 @@ export const searchLineSchema = z.object({
 });
 export type SearchLine = z.infer<typeof searchLineSchema>;
 
-export const searchResultSchema = z.object({
+const searchResultSchema = z.object({
   documentId: idSchema,
   title: z.string(),
   template: templateSchema,
@@ -38,7 +38,7 @@ export type SearchResult = z.infer<typeof searchResultSchema>;
 const cursorSchema = z.string().regex(/^\d+-[\w-]{1,128}$/);
 
 /** Newest first. A page can be short or empty and still have a `nextCursor`. */
-export const searchPageSchema = z.object({
+const searchPageSchema = z.object({
   results: z.array(searchResultSchema),
   nextCursor: cursorSchema.nullable(),
 });

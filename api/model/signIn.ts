@@ -6,7 +6,6 @@ import { LIMITS } from './limits';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_TTL_MINUTES = 10;
-export const SIGN_IN_CODE_MAX_ATTEMPTS = 5;
 
 export const emailSchema = z.string().trim().toLowerCase().max(LIMITS.emailLength).pipe(z.email());
 

@@ -51,7 +51,7 @@ export const taskInputSchema = z.object({
 });
 export type TaskInput = z.infer<typeof taskInputSchema>;
 
-export const taskKeySchema = z.object({ groupId: idSchema, taskId: idSchema });
+const taskKeySchema = z.object({ groupId: idSchema, taskId: idSchema });
 export type TaskKey = z.infer<typeof taskKeySchema>;
 
 export const assignTaskCallable = defineCallable(

@@ -2,11 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from './fields';
 
-/** These bounds keep an imported transcript within one Firestore commit. */
-export const MAX_IMPORTED_SEGMENT_COUNT = 20_000;
-export const MAX_IMPORTED_SPEAKER_COUNT = 200;
-
-export const transcriptSegmentSchema = z.object({
+const transcriptSegmentSchema = z.object({
   index: z.int().min(0),
   speakerLabel: z.string(),
   startMs: z.number(),

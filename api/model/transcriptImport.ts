@@ -29,7 +29,7 @@ export const importTranscriptCallable = defineCallable(
     text: z.string().min(1).max(LIMITS.transcriptFileBytes),
     title: importDetailsSchema.shape.title,
     startedAt: dateSchema.pipe(importDetailsSchema.shape.startedAt),
-    timeZone: z.string().min(1).max(64),
+    timeZone: z.string().min(1).max(LIMITS.timeZoneLength),
     interfaceLanguage: interfaceLanguageSchema,
     options: recordingOptionsSchema,
   }),

@@ -7,6 +7,7 @@ import { createBoardFunctions } from './board/createBoardFunctions';
 import { createClassificationFunctions } from './classification/createClassificationFunctions';
 import type { ServiceClients } from './clients/types';
 import type { FunctionExports } from './common/types';
+import { createDeletionFunctions } from './deletion/createDeletionFunctions';
 import { createDocumentFunctions } from './documents/createDocumentFunctions';
 import { createGroupFunctions } from './groups/createGroupFunctions';
 import { createImportFunctions } from './imports/createImportFunctions';
@@ -23,20 +24,22 @@ export function createFunctions(
   clients: ServiceClients,
   options: GlobalOptions = {}
 ): FunctionExports {
-  setGlobalOptions({ region: FUNCTIONS_REGION, ...options });
+  // Every instance loads the whole bundle, which takes nearly half of the default 256 MiB.
+  setGlobalOptions({ region: FUNCTIONS_REGION, memory: '512MiB', ...options });
   return {
     ...createSignInFunctions(clients),
-    ...createGroupFunctions(clients),
-    ...createAccountFunctions(clients),
+    ...createGroupFunctions(),
+    ...createAccountFunctions(),
+    ...createDeletionFunctions(clients),
     ...createRecordingFunctions(clients),
-    ...createImportFunctions(clients),
+    ...createImportFunctions(),
     ...createDocumentFunctions(clients),
     ...createVersionFunctions(clients),
-    ...createClassificationFunctions(clients),
+    ...createClassificationFunctions(),
     ...createSearchFunctions(clients),
-    ...createTaskFunctions(clients),
+    ...createTaskFunctions(),
     ...createNotificationFunctions(clients),
-    ...createBoardFunctions(clients),
+    ...createBoardFunctions(),
     ...createStudyFunctions(clients),
   };
 }

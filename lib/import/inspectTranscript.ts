@@ -1,7 +1,6 @@
 import { attempt, compact, uniq } from 'es-toolkit';
 
 import { LIMITS } from '~/api/model/limits';
-import { MAX_IMPORTED_SEGMENT_COUNT, MAX_IMPORTED_SPEAKER_COUNT } from '~/api/model/transcript';
 
 import { parseTranscript } from '../transcript/parseTranscript';
 import type { ByteSource, FileRejection, TranscriptContent } from './types';
@@ -38,10 +37,10 @@ export async function inspectTranscript(
   if (segments.length === 0) {
     return { kind: 'rejection', cause: text.trim() === '' ? 'empty' : 'no-speech' };
   }
-  if (segments.length > MAX_IMPORTED_SEGMENT_COUNT) {
+  if (segments.length > LIMITS.importedSegmentCount) {
     return { kind: 'rejection', cause: 'too-many-segments' };
   }
-  if (speakerLabels.length > MAX_IMPORTED_SPEAKER_COUNT) {
+  if (speakerLabels.length > LIMITS.speakerCount) {
     return { kind: 'rejection', cause: 'too-many-speakers' };
   }
   return {

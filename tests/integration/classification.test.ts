@@ -8,6 +8,7 @@ import { adminFirestore } from '../support/admin';
 import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';
 import { describeCallableGuards } from '../support/describeCallableGuards';
+import { exhaustRateLimit } from '../support/exhaustRateLimit';
 import { writeSearchDocument } from '../support/search/writeSearchDocument';
 import { writeCategories } from '../support/writeCategories';
 
@@ -73,6 +74,19 @@ describeCallableGuards(classifyDocumentCallable, {
     documentId: 'any',
     change: { action: 'setProject', projectId: null },
   }),
+});
+
+it('enforces the rate limit of classifyDocument', async () => {
+  const { userId, backend } = await createTestUser();
+  await exhaustRateLimit('classifyDocument', userId);
+
+  const response = invokeCallable(backend, classifyDocumentCallable, {
+    groupId,
+    documentId: 'any',
+    change: { action: 'setProject', projectId: null },
+  });
+
+  await expect(response).rejects.toMatchObject({ code: 'rate-limited' });
 });
 
 describe('updateClassification', () => {

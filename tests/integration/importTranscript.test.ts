@@ -1,14 +1,13 @@
 import { addDays } from 'date-fns';
 
-import { RATE_LIMITS } from '~/api/model/limits';
 import { importTranscriptCallable } from '~/api/model/transcriptImport';
-import { getRateLimitPath } from '~/functions/src/common/rateLimit';
 import { invokeCallable } from '~/platform/backend';
 
 import { adminFirestore } from '../support/admin';
 import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';
 import { describeCallableGuards } from '../support/describeCallableGuards';
+import { exhaustRateLimit } from '../support/exhaustRateLimit';
 import { generateTestId } from '../support/generateTestId';
 import { waitUntil } from '../support/waitUntil';
 
@@ -110,9 +109,7 @@ it.each([
 
 it('enforces the rate limit', async () => {
   const user = await createTestUser();
-  await adminFirestore
-    .doc(getRateLimitPath('importTranscript', user.userId))
-    .set({ callCount: RATE_LIMITS.importTranscript.maxCount, expiresAt: addDays(new Date(), 1) });
+  await exhaustRateLimit('importTranscript', user.userId);
 
   await expect(importTranscript({}, user)).rejects.toMatchObject({ code: 'rate-limited' });
 });

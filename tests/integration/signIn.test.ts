@@ -4,8 +4,9 @@ import { signInWithCode } from '~/api/service/signIn';
 import { getSignInCodePath } from '~/functions/src/signIn/signInCodes';
 import { invokeCallable } from '~/platform/backend';
 
-import { adminFirestore } from '../support/admin';
+import { adminAuth, adminFirestore } from '../support/admin';
 import { createTestBackend } from '../support/createTestBackend';
+import { exhaustRateLimit } from '../support/exhaustRateLimit';
 import { generateTestId } from '../support/generateTestId';
 import { getSignInCode } from '../support/getSignInCode';
 
@@ -98,6 +99,27 @@ it('limits the codes sent to one address', async () => {
   }
 
   await expect(requestCode()).rejects.toMatchObject({ code: 'rate-limited' });
+});
+
+it('limits the codes sent to one address in a day', async () => {
+  await exhaustRateLimit('dailySignInCodePerEmail', email);
+
+  await expect(requestCode()).rejects.toMatchObject({ code: 'rate-limited' });
+});
+
+it('keeps the current code valid when a request is rate-limited', async () => {
+  await exhaustRateLimit('dailySignInCodePerEmail', email);
+  await expect(requestCode()).rejects.toThrow();
+
+  await submitCode(code);
+
+  expect(backend.auth.currentUser.email).toBe(email);
+});
+
+it('rejects an account that holds the address without having verified it', async () => {
+  await adminAuth.createUser({ email, emailVerified: false });
+
+  await expect(submitCode(code)).rejects.toMatchObject({ code: 'account-disabled' });
 });
 
 it.each([requestSignInCodeCallable, verifySignInCodeCallable])(

@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit';
 
 import { LIMITS } from '~/api/model/limits';
-import { MAX_IMPORTED_SPEAKER_COUNT } from '~/api/model/transcript';
 import {
   correctSegmentSpeakerCallable,
   correctSegmentTextCallable,
@@ -16,6 +15,7 @@ import { invokeCallable } from '~/platform/backend';
 import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';
 import { describeCallableGuards } from '../support/describeCallableGuards';
+import { exhaustRateLimit } from '../support/exhaustRateLimit';
 import { createNumberedSegments } from '../support/meetingData';
 import { writeMeeting, writeSpeakerTask } from '../support/writeMeeting';
 
@@ -242,7 +242,7 @@ describe('correctSegmentSpeaker', () => {
   });
 
   it('rejects a new speaker beyond the limit', async () => {
-    const speakers = range(MAX_IMPORTED_SPEAKER_COUNT).map((index) => ({
+    const speakers = range(LIMITS.speakerCount).map((index) => ({
       label: `SPK${index}`,
       name: null,
       userId: null,
@@ -259,3 +259,19 @@ describe('correctSegmentSpeaker', () => {
     });
   });
 });
+
+it.each([correctSegmentTextCallable, correctSegmentSpeakerCallable])(
+  '$name enforces the rate limit',
+  async (contract) => {
+    const user = await createTestUser();
+    const group = await createTestGroup({ admin: user });
+    const key = await createMeeting({ groupId: group.groupId, ownerId: user.userId });
+    await exhaustRateLimit('correctSegment', user.userId);
+
+    const request = { ...key, segmentIndex: 0, text: 'New text', speakerLabel: 'SPK1' };
+
+    await expect(invokeCallable(user.backend, contract, request)).rejects.toMatchObject({
+      code: 'rate-limited',
+    });
+  }
+);

@@ -13,12 +13,14 @@ import { getEntityPath } from '~/api/model/paths';
 import type { RequestOf } from '../common/createCallable';
 import { requireEntity } from '../common/entities';
 import { requireMember } from '../common/membership';
+import { enforceRateLimit } from '../common/rateLimit';
 import { getDocumentReference, requireDocument } from '../recordings/recordingEntities';
 
 export async function classifyDocument(
   { groupId, documentId, change }: RequestOf<typeof classifyDocumentCallable>,
   userId: string
 ): Promise<void> {
+  await enforceRateLimit('classifyDocument', userId);
   const documentReference = getDocumentReference(groupId, documentId);
 
   await getFirestore().runTransaction(async (transaction) => {

@@ -6,12 +6,13 @@ import {
   HttpsError,
   onCall,
 } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import type { CallableContract } from '~/api/model/callable';
 import { AppError, type ErrorCode } from '~/api/model/errors';
 
-export type Callable = CallableFunction<unknown, Promise<unknown>>;
+type Callable = CallableFunction<unknown, Promise<unknown>>;
 
 /** The validated request of `Contract`. */
 export type RequestOf<Contract extends CallableContract> = z.output<Contract['requestSchema']>;
@@ -81,6 +82,10 @@ async function encodeResponse(runHandler: () => Promise<unknown>): Promise<unkno
     return JSON.parse(JSON.stringify((await runHandler()) ?? null)) as unknown;
   } catch (error) {
     if (error instanceof AppError) {
+      // The framework logs no HttpsError, and only the log can show an outage's `cause`.
+      if (error.code === 'service-unavailable') {
+        logger.error(error);
+      }
       throw new HttpsError(STATUS_BY_ERROR_CODE[error.code], error.message, { code: error.code });
     }
     throw error;

@@ -6,13 +6,20 @@ import { getCollectionPath, getEntityPath } from '~/api/model/paths';
 
 import { findEntity, listEntities } from './entities';
 
+export function findMember(
+  groupId: string,
+  userId: string,
+  transaction?: Transaction
+): Promise<Member | null> {
+  return findEntity(getEntityPath(groupId, 'members', userId), memberSchema, transaction);
+}
+
 export async function requireMember(
   groupId: string,
   userId: string,
   transaction?: Transaction
 ): Promise<Member> {
-  const memberPath = getEntityPath(groupId, 'members', userId);
-  const member = await findEntity(memberPath, memberSchema, transaction);
+  const member = await findMember(groupId, userId, transaction);
   if (!member) {
     throw new AppError('not-member', `userId=${userId} is not a member of groupId=${groupId}`);
   }

@@ -5,8 +5,8 @@ import * as logger from 'firebase-functions/logger';
 
 import type { GroupDocument } from '~/api/model/document';
 import { AppError } from '~/api/model/errors';
+import { LIMITS } from '~/api/model/limits';
 import type { Recording } from '~/api/model/recording';
-import { MAX_IMPORTED_SPEAKER_COUNT } from '~/api/model/transcript';
 import type {
   correctSegmentSpeakerCallable,
   correctSegmentTextCallable,
@@ -67,7 +67,7 @@ export async function correctSegmentText(
 
 function addSpeaker(document: GroupDocument, label: string): GroupDocument {
   const { id, speakers } = document;
-  if (speakers.length >= MAX_IMPORTED_SPEAKER_COUNT) {
+  if (speakers.length >= LIMITS.speakerCount) {
     throw new AppError('limit-exceeded', `documentId=${id} has speakerCount=${speakers.length}`);
   }
   return {
@@ -76,14 +76,15 @@ function addSpeaker(document: GroupDocument, label: string): GroupDocument {
   };
 }
 
-export function correctSegmentSpeaker(
+export async function correctSegmentSpeaker(
   request: RequestOf<typeof correctSegmentSpeakerCallable>,
   userId: string
 ): Promise<void> {
   const { groupId, documentId, segmentIndex } = request;
   const speakerLabel = request.speakerLabel ?? randomUUID();
+  await enforceRateLimit('correctSegment', userId);
 
-  return getFirestore().runTransaction(async (transaction) => {
+  await getFirestore().runTransaction(async (transaction) => {
     await requireMember(groupId, userId, transaction);
     const storedDocument = await requireDocument(groupId, documentId, transaction);
     const document =

@@ -1,15 +1,14 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { memberSchema } from '~/api/model/group';
-import { getEntityPath, getUserCollectionPath } from '~/api/model/paths';
+import { getUserCollectionPath } from '~/api/model/paths';
 
 import { deleteQueryResults } from '../common/bulkWrites';
-import { findEntity } from '../common/entities';
+import { findMember } from '../common/membership';
 import { queryOwnedTasks, transferStudyUnits, unassignTasks } from './transferOwnership';
 
 /** Completes a departure from the group, unless the user has joined it again. Idempotent. */
 export async function cleanUpMembership(groupId: string, userId: string): Promise<void> {
-  if (await findEntity(getEntityPath(groupId, 'members', userId), memberSchema)) {
+  if (await findMember(groupId, userId)) {
     return;
   }
   const openTasks = queryOwnedTasks(groupId, userId).where('done', '==', false);

@@ -11,7 +11,6 @@ import {
   setMemberRoleCallable,
 } from '~/api/model/membership';
 
-import type { ServiceClients } from '../clients/types';
 import { createCallable } from '../common/createCallable';
 import type { FunctionExports } from '../common/types';
 import { copyDisplayName } from './copyDisplayName';
@@ -22,7 +21,7 @@ import { joinGroup } from './joinGroup';
 import { renameGroup, rotateInviteCode } from './updateGroup';
 import { setMemberAliases, setMemberRole } from './updateMember';
 
-export function createGroupFunctions(_clients: ServiceClients): FunctionExports {
+export function createGroupFunctions(): FunctionExports {
   return {
     createGroup: createCallable(createGroupCallable, createGroup),
     joinGroup: createCallable(joinGroupCallable, joinGroup),

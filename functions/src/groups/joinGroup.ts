@@ -1,18 +1,14 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { AppError } from '~/api/model/errors';
-import {
-  groupKeySchema,
-  groupSchema,
-  type joinGroupCallable,
-  memberSchema,
-} from '~/api/model/group';
+import { groupKeySchema, groupSchema, type joinGroupCallable } from '~/api/model/group';
 import { LIMITS } from '~/api/model/limits';
-import { getEntityPath, getGroupPath, getUserPath } from '~/api/model/paths';
+import { getGroupPath, getUserPath } from '~/api/model/paths';
 import { userProfileSchema } from '~/api/model/user';
 
 import type { RequestOf } from '../common/createCallable';
 import { findEntity, requireEntity } from '../common/entities';
+import { findMember } from '../common/membership';
 import { enforceRateLimit } from '../common/rateLimit';
 import { addMember } from './addMember';
 import { getInviteCodePath } from './inviteCodes';
@@ -30,7 +26,7 @@ export async function joinGroup(
       throw new AppError('invite-code-unknown', 'No group has the given inviteCode');
     }
     const { groupId } = invite;
-    if (await findEntity(getEntityPath(groupId, 'members', userId), memberSchema, transaction)) {
+    if (await findMember(groupId, userId, transaction)) {
       return { groupId };
     }
 

@@ -1,18 +1,15 @@
 import { importTranscriptCallable } from '~/api/model/transcriptImport';
 
-import type { ServiceClients } from '../clients/types';
 import { createCallable } from '../common/createCallable';
 import type { FunctionExports } from '../common/types';
 import { CloudTasksJobQueue } from '../processing/CloudTasksJobQueue';
 import { importTranscript } from './importTranscript';
 
-export function createImportFunctions(_clients: ServiceClients): FunctionExports {
+export function createImportFunctions(): FunctionExports {
   const queue = new CloudTasksJobQueue();
   return {
-    importTranscript: createCallable(
-      importTranscriptCallable,
-      (data, userId) => importTranscript(data, userId, queue),
-      { memory: '512MiB' }
+    importTranscript: createCallable(importTranscriptCallable, (data, userId) =>
+      importTranscript(data, userId, queue)
     ),
   };
 }

@@ -1,7 +1,7 @@
 import { getMemberNames } from './assignees/getMemberNames';
 import { getSpokenNameStems } from './assignees/getSpokenNameStems';
 
-export interface AssigneeCandidate {
+interface AssigneeCandidate {
   userId: string;
   displayName: string;
   aliases: readonly string[];

@@ -4,8 +4,9 @@ import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/fires
 import { tagSchema } from '~/api/model/classification';
 import type { ContentLanguage } from '~/api/model/language';
 import { LIMITS } from '~/api/model/limits';
-import { getCollectionPath, getDocumentSubcollectionPath, getEntityPath } from '~/api/model/paths';
+import { getCollectionPath, getEntityPath } from '~/api/model/paths';
 import type { Recording } from '~/api/model/recording';
+import { getVersionPath } from '~/api/model/version';
 
 import { listEntities } from '../common/entities';
 import { listMembers } from '../common/membership';
@@ -42,8 +43,7 @@ export async function storeMinutes(
     body: formatBody(minutes, document, language),
   };
 
-  const versionsPath = getDocumentSubcollectionPath(groupId, documentId, 'versions');
-  transaction.create(firestore.doc(`${versionsPath}/1`), {
+  transaction.create(firestore.doc(getVersionPath({ groupId, documentId }, 1)), {
     ...content,
     documentId,
     version: 1,

@@ -5,7 +5,7 @@ import type { SectionKey } from '~/api/model/template';
 import type { TranscriptSegment } from '~/api/model/transcript';
 
 import type { GeneratedActionItem, GeneratedMinutes } from '../clients/types';
-import { truncateText } from '../transcripts/truncateText';
+import { truncateText } from '../common/truncateText';
 
 const MAX_SUMMARY_LENGTH = 4_000;
 const MAX_POINT_LENGTH = 2_000;

@@ -3,8 +3,8 @@ import { differenceInMinutes } from 'date-fns';
 import type { ChatMessage } from '~/api/model/chat';
 import { documentSchema } from '~/api/model/document';
 import { getEntityPath } from '~/api/model/paths';
-import type { Poll } from '~/api/model/poll';
-import { type Post, type PostComment, postSchema } from '~/api/model/post';
+import { type PollKey, pollSchema } from '~/api/model/poll';
+import { type PostComment, type PostKey, postSchema } from '~/api/model/post';
 import type { Recording } from '~/api/model/recording';
 import { type Task, taskSchema } from '~/api/model/task';
 
@@ -74,36 +74,42 @@ export async function notifyTaskAssignee(
   );
 }
 
+/** Reads the post, because a retried trigger can arrive after its deletion. */
 export async function notifyNewPost(
-  { id, groupId, kind, authorId, title, createdAt }: Post,
+  { groupId, postId }: PostKey,
   pushSender: PushSender
 ): Promise<void> {
-  if (kind !== 'notice') {
+  const post = await findEntity(getEntityPath(groupId, 'posts', postId), postSchema);
+  if (post?.kind !== 'notice') {
     return;
   }
   await sendNotification(
     {
       kind: 'noticePosted',
-      target: { subjectType: 'post', groupId, subjectId: id },
-      actorId: authorId,
-      subjectTitle: title,
-      createdAt,
+      target: { subjectType: 'post', groupId, subjectId: postId },
+      actorId: post.authorId,
+      subjectTitle: post.title,
+      createdAt: post.createdAt,
     },
     pushSender
   );
 }
 
 export async function notifyNewPoll(
-  { id, groupId, createdBy, question, createdAt }: Poll,
+  { groupId, pollId }: PollKey,
   pushSender: PushSender
 ): Promise<void> {
+  const poll = await findEntity(getEntityPath(groupId, 'polls', pollId), pollSchema);
+  if (!poll) {
+    return;
+  }
   await sendNotification(
     {
       kind: 'pollOpened',
-      target: { subjectType: 'poll', groupId, subjectId: id },
-      actorId: createdBy,
-      subjectTitle: question,
-      createdAt,
+      target: { subjectType: 'poll', groupId, subjectId: pollId },
+      actorId: poll.createdBy,
+      subjectTitle: poll.question,
+      createdAt: poll.createdAt,
     },
     pushSender
   );

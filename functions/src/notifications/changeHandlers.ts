@@ -3,12 +3,15 @@ import type { DocumentSnapshot, QueryDocumentSnapshot } from 'firebase-admin/fir
 import type { Change } from 'firebase-functions/firestore';
 
 import { calendarEventSchema } from '~/api/model/event';
+import { groupKeySchema } from '~/api/model/group';
+import type { NotificationTarget } from '~/api/model/notificationTarget';
 import { recordingSchema } from '~/api/model/recording';
 import { taskSchema } from '~/api/model/task';
 
 import type { PushSender } from '../clients/types';
 import { parseSnapshot } from '../common/entities';
 import { notifyRecordingState, notifyTaskAssignee } from './activityNotifications';
+import { deleteNotifications } from './deleteNotifications';
 import { scheduleEventStarting, scheduleTaskDue } from './scheduledNotifications';
 
 type DocumentChange = Change<DocumentSnapshot> | undefined;
@@ -22,6 +25,16 @@ function hasChangedField(
     change?.after.exists === true &&
     fieldNames.some((name) => !isEqual(change.before.get(name), change.after.get(name)))
   );
+}
+
+async function handleDeletion(
+  change: DocumentChange,
+  subjectType: NotificationTarget['subjectType']
+): Promise<void> {
+  if (change?.before.exists && !change.after.exists) {
+    const { groupId } = parseSnapshot(change.before, groupKeySchema);
+    await deleteNotifications({ groupId, subjectType, subjectId: change.before.id });
+  }
 }
 
 export async function handleRecordingChange(
@@ -38,6 +51,7 @@ export async function handleTaskChange(
   change: DocumentChange,
   pushSender: PushSender
 ): Promise<void> {
+  await handleDeletion(change, 'task');
   if (hasChangedField(change, ['dueAt', 'assigneeId', 'done'])) {
     await scheduleTaskDue(parseSnapshot(change.after, taskSchema));
   }
@@ -48,6 +62,7 @@ export async function handleTaskChange(
 }
 
 export async function handleEventChange(change: DocumentChange): Promise<void> {
+  await handleDeletion(change, 'event');
   if (hasChangedField(change, ['startAt'])) {
     await scheduleEventStarting(parseSnapshot(change.after, calendarEventSchema));
   }

@@ -8,8 +8,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { chatMessageSchema } from '~/api/model/chat';
 import { registerDeviceCallable, unregisterDeviceCallable } from '~/api/model/device';
 import { markNotificationsReadCallable } from '~/api/model/notification';
-import { pollSchema } from '~/api/model/poll';
-import { commentSchema, postSchema } from '~/api/model/post';
+import { commentSchema } from '~/api/model/post';
 
 import type { ServiceClients } from '../clients/types';
 import { createCallable } from '../common/createCallable';
@@ -46,11 +45,11 @@ export function createNotificationFunctions(clients: ServiceClients): FunctionEx
     ),
     notifyNewPost: onDocumentCreated(
       { document: 'groups/{groupId}/posts/{postId}', retry: true },
-      ({ data }) => data && notifyNewPost(parseSnapshot(data, postSchema), clients.getPushSender())
+      ({ params }) => notifyNewPost(params, clients.getPushSender())
     ),
     notifyNewPoll: onDocumentCreated(
       { document: 'groups/{groupId}/polls/{pollId}', retry: true },
-      ({ data }) => data && notifyNewPoll(parseSnapshot(data, pollSchema), clients.getPushSender())
+      ({ params }) => notifyNewPoll(params, clients.getPushSender())
     ),
     notifyNewComment: onDocumentCreated(
       { document: 'groups/{groupId}/posts/{postId}/comments/{commentId}', retry: true },

@@ -8,14 +8,12 @@ import type { z } from 'zod';
 
 import { type DeviceRegistration, deviceRegistrationSchema } from '~/api/model/device';
 import { dateSchema, idSchema } from '~/api/model/fields';
+import { LIMITS } from '~/api/model/limits';
 import { getUserPath } from '~/api/model/paths';
 import { userProfileSchema } from '~/api/model/user';
 
 import { findEntity, listEntities, requireEntity } from '../common/entities';
 import { hashText } from '../common/hashText';
-
-/** Bounds the pushes for one recipient. Each reinstall adds a token. */
-export const MAX_DEVICE_COUNT = 10;
 
 /** Firestore's limit for the values of an `in` filter. */
 const MAX_FILTER_VALUE_COUNT = 30;
@@ -54,7 +52,7 @@ export async function registerDevice(
   await getDeviceReference(token).set(device);
 
   const devices = orderBy(await listDevices([userId]), ['registeredAt'], ['desc']);
-  await deleteDevices(devices.slice(MAX_DEVICE_COUNT).map((oldDevice) => oldDevice.token));
+  await deleteDevices(devices.slice(LIMITS.deviceCount).map((oldDevice) => oldDevice.token));
 }
 
 /** Has no effect on a token that is unknown or belongs to another account. */

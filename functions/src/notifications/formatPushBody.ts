@@ -2,7 +2,7 @@ import { differenceInMinutes } from 'date-fns';
 
 import type { InterfaceLanguage } from '~/api/model/language';
 
-import { truncateText } from '../transcripts/truncateText';
+import { truncateText } from '../common/truncateText';
 import type { OutgoingNotification, PushKind } from './types';
 
 /** Keeps the longest chat message within the 4 KB payload limit of APNs and FCM. */

@@ -1,5 +1,5 @@
 import { forEachAsync } from 'es-toolkit';
-import { error as logError } from 'firebase-functions/logger';
+import * as logger from 'firebase-functions/logger';
 
 import { calendarEventSchema } from '~/api/model/event';
 import { getEntityPath } from '~/api/model/paths';
@@ -74,7 +74,7 @@ async function processEntry(
     }
     await getScheduleCollection().doc(entry.id).delete();
   } catch (error) {
-    logError(`Sending kind=${entry.kind} for subjectId=${entry.subjectId} failed`, error);
+    logger.error(`Sending kind=${entry.kind} for subjectId=${entry.subjectId} failed`, error);
   }
 }
 

@@ -2,9 +2,9 @@ import { addDays } from 'date-fns';
 import { compact, uniq } from 'es-toolkit';
 import { getFirestore, GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
 
-import { groupSchema, type Member, memberSchema } from '~/api/model/group';
+import { groupSchema, type Member } from '~/api/model/group';
 import type { NotificationKind, NotificationRecord } from '~/api/model/notification';
-import { getEntityPath, getGroupPath, getUserCollectionPath, getUserPath } from '~/api/model/paths';
+import { getGroupPath, getUserCollectionPath, getUserPath } from '~/api/model/paths';
 import {
   type NotificationPreferences,
   type UserProfile,
@@ -14,7 +14,7 @@ import {
 import type { PushMessage, PushSender } from '../clients/types';
 import { findEntity, parseSnapshot } from '../common/entities';
 import { hashText } from '../common/hashText';
-import { listMembers } from '../common/membership';
+import { findMember, listMembers } from '../common/membership';
 import { deleteDevices, listDevices } from './devices';
 import { formatPushBody } from './formatPushBody';
 import type { OutgoingNotification, PushKind } from './types';
@@ -48,10 +48,8 @@ async function listInvolvedMembers({
   if (recipientId === undefined) {
     return listMembers(groupId);
   }
-  const memberPaths = uniq(compact([recipientId, actorId])).map((userId) =>
-    getEntityPath(groupId, 'members', userId)
-  );
-  return compact(await Promise.all(memberPaths.map((path) => findEntity(path, memberSchema))));
+  const userIds = uniq(compact([recipientId, actorId]));
+  return compact(await Promise.all(userIds.map((userId) => findMember(groupId, userId))));
 }
 
 /** Returns the profiles of the addressed members who have this kind turned on. */

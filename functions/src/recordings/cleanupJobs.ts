@@ -1,15 +1,14 @@
+import { addHours } from 'date-fns';
 import { type CollectionReference, getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { dateSchema, idSchema } from '~/api/model/fields';
 
-const HOUR_MS = 3_600_000;
-
 /**
  * After one hour every upload URL has expired and every stage has ended. Storage checks the expiry
  * only when a PUT starts, so the second run covers a slow upload that was already in progress.
  */
-const CLEANUP_DELAYS_MS = [HOUR_MS, 24 * HOUR_MS];
+const CLEANUP_DELAYS_HOURS = [1, 24];
 
 /** `cleanupJobs/{id}`. Server-only, and outside the group so that it outlives a deleted group. */
 export const cleanupJobSchema = z.object({
@@ -31,8 +30,8 @@ export function scheduleCleanup(
   target: Omit<CleanupJob, 'id' | 'dueAt'>,
   transaction: Transaction
 ): void {
-  for (const delayMs of CLEANUP_DELAYS_MS) {
-    const dueAt = new Date(Date.now() + delayMs);
+  for (const delayHours of CLEANUP_DELAYS_HOURS) {
+    const dueAt = addHours(new Date(), delayHours);
     transaction.create(getCleanupJobsCollection().doc(), { ...target, dueAt });
   }
 }

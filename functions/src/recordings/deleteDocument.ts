@@ -14,6 +14,7 @@ import type { ObjectStorage } from '../clients/types';
 import { deleteQueryResults, deleteReferences, listReferences } from '../common/bulkWrites';
 import { findEntity } from '../common/entities';
 import { assertOwnerOrAdmin, requireMember } from '../common/membership';
+import { deleteNotifications } from '../notifications/deleteNotifications';
 import { getJobReference } from '../processing/jobs';
 import { deleteAudioObjects } from './audioObjects';
 import { scheduleCleanup } from './cleanupJobs';
@@ -22,7 +23,6 @@ import {
   getRecordingReference,
   getTombstoneReference,
 } from './recordingEntities';
-import { deleteNotifications } from '../notifications/deleteNotifications';
 
 const EMPTY_TASK_SOURCE = {
   documentId: null,

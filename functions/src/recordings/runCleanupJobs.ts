@@ -1,4 +1,5 @@
 import { forEachAsync } from 'es-toolkit';
+import * as logger from 'firebase-functions/logger';
 
 import type { ObjectStorage } from '../clients/types';
 import { listEntities } from '../common/entities';
@@ -10,12 +11,17 @@ const CLEANUP_CONCURRENCY = 10;
 
 async function runCleanupJob(job: CleanupJob, storage: ObjectStorage): Promise<void> {
   const { id, groupId, documentId, scope } = job;
-  if (scope === 'document') {
-    await deleteDependentData(groupId, documentId, storage);
-  } else {
-    await storage.deleteObject(getUploadKey({ groupId, recordingId: documentId }));
+  try {
+    if (scope === 'document') {
+      await deleteDependentData(groupId, documentId, storage);
+    } else {
+      await storage.deleteObject(getUploadKey({ groupId, recordingId: documentId }));
+    }
+    await getCleanupJobsCollection().doc(id).delete();
+  } catch (error) {
+    // A rejection would end the invocation before the remaining jobs have run.
+    logger.error(`The cleanup job with id=${id} failed for documentId=${documentId}`, error);
   }
-  await getCleanupJobsCollection().doc(id).delete();
 }
 
 /** Runs every cleanup job that is due. A job that fails stays for the next run. */

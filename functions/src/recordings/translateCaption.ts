@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 
 import type { Caption, translateCaptionCallable } from '~/api/model/caption';
 import { AppError } from '~/api/model/errors';
+import { LIMITS } from '~/api/model/limits';
 
 import type { ServiceClients, TranslationRequest } from '../clients/types';
 import type { RequestOf } from '../common/createCallable';
@@ -13,9 +14,6 @@ import { AudioError, readAudioFile } from './audioFile';
 /** A caption that takes longer than two chunks is no longer useful. */
 const CAPTION_TIMEOUT_MS = 20_000;
 
-/** Exceeds the duration of `LIMITS.captionChunkBytes` at the recorder's bit rate. */
-const MAX_CHUNK_DURATION_SEC = 90;
-
 type CaptionRequest = RequestOf<typeof translateCaptionCallable>;
 type CaptionClients = Pick<ServiceClients, 'getCaptionTranscriber' | 'getTranslator'>;
 
@@ -25,7 +23,10 @@ async function transcribeChunk(
   signal: AbortSignal
 ): Promise<string[]> {
   try {
-    const file = await readAudioFile(Buffer.from(audioBase64, 'base64'), MAX_CHUNK_DURATION_SEC);
+    const file = await readAudioFile(
+      Buffer.from(audioBase64, 'base64'),
+      LIMITS.captionChunkDurationSec
+    );
     const segments = await transcribeSpeech(
       groupId,
       { ...file, language, template: 'blank', signal },
@@ -37,7 +38,6 @@ async function transcribeChunk(
       throw new AppError('invalid-input', `audioBase64: ${cause.message}`, { cause });
     }
     const message = `Caption transcription failed for groupId=${groupId}`;
-    logger.warn(message, cause);
     throw new AppError('service-unavailable', message, { cause });
   }
 }

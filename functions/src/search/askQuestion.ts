@@ -1,5 +1,4 @@
 import { orderBy, uniqBy } from 'es-toolkit';
-import * as logger from 'firebase-functions/logger';
 
 import { type Answer, ANSWER_TIMEOUT_MS, type askQuestionCallable } from '~/api/model/ask';
 import { AppError } from '~/api/model/errors';
@@ -24,9 +23,8 @@ async function callModel<Result>(
 ): Promise<Result> {
   try {
     return await sendRequest();
-  } catch (error) {
-    logger.error(`The request to the ${modelName} model failed`, error);
-    throw new AppError('service-unavailable', `The ${modelName} model is unavailable`);
+  } catch (cause) {
+    throw new AppError('service-unavailable', `The ${modelName} model is unavailable`, { cause });
   }
 }
 

@@ -5,7 +5,7 @@ import type { TranscriptSegment } from '~/api/model/transcript';
 import { getPlainLines } from '~/lib/markdown/getPlainLines';
 
 import { hashText } from '../common/hashText';
-import { truncateText } from '../transcripts/truncateText';
+import { truncateText } from '../common/truncateText';
 import type { Passage, PassageLine, VectorField } from './passages';
 import { packByByteCount, splitText } from './splitText';
 

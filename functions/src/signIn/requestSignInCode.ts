@@ -31,6 +31,7 @@ export async function requestSignInCode(
 ): Promise<void> {
   await enforceRateLimit('signInCodePerIpAddress', ipAddress);
   await enforceRateLimit('signInCodePerEmail', email);
+  await enforceRateLimit('dailySignInCodePerEmail', email);
   const code = await issueSignInCode(email);
   try {
     await mailer.sendMail({ to: email, ...formatMail(code, language) });

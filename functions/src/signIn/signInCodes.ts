@@ -5,11 +5,8 @@ import { z } from 'zod';
 
 import { AppError, type ErrorCode } from '~/api/model/errors';
 import { dateSchema } from '~/api/model/fields';
-import {
-  SIGN_IN_CODE_LENGTH,
-  SIGN_IN_CODE_MAX_ATTEMPTS,
-  SIGN_IN_CODE_TTL_MINUTES,
-} from '~/api/model/signIn';
+import { LIMITS } from '~/api/model/limits';
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_TTL_MINUTES } from '~/api/model/signIn';
 
 import { findEntity } from '../common/entities';
 import { hashText } from '../common/hashText';
@@ -50,7 +47,7 @@ export async function consumeSignInCode(email: string, code: string): Promise<vo
     if (
       !storedCode ||
       storedCode.expiresAt <= new Date() ||
-      storedCode.attemptCount >= SIGN_IN_CODE_MAX_ATTEMPTS
+      storedCode.attemptCount >= LIMITS.signInCodeAttemptCount
     ) {
       return 'sign-in-code-expired';
     }

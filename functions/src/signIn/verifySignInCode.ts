@@ -45,6 +45,10 @@ export async function verifySignInCode({
   if (user.disabled) {
     throw new AppError('account-disabled', `userId=${user.uid} is disabled`);
   }
+  // Firebase Auth can let a signed-in user claim another person's address, which stays unverified.
+  if (!user.emailVerified) {
+    throw new AppError('account-disabled', `userId=${user.uid} has emailVerified=false`);
+  }
   await ensureProfile(user.uid, language);
   return { customToken: await getAuth().createCustomToken(user.uid) };
 }

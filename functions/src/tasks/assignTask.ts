@@ -1,13 +1,12 @@
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import { AppError } from '~/api/model/errors';
-import { memberSchema } from '~/api/model/group';
 import { getEntityPath } from '~/api/model/paths';
 import { type assignTaskCallable, type Task, taskSchema } from '~/api/model/task';
 
 import type { RequestOf } from '../common/createCallable';
-import { findEntity, requireEntity } from '../common/entities';
-import { assertOwnerOrAdmin, listMembers, requireMember } from '../common/membership';
+import { requireEntity } from '../common/entities';
+import { assertOwnerOrAdmin, findMember, listMembers, requireMember } from '../common/membership';
 import { getUnassignedTaskOwnerId } from './getUnassignedTaskOwnerId';
 
 async function resolveOwnerId(
@@ -20,8 +19,7 @@ async function resolveOwnerId(
     const members = await listMembers(groupId, transaction);
     return getUnassignedTaskOwnerId(task.createdBy, members) ?? task.ownerId;
   }
-  const assigneePath = getEntityPath(groupId, 'members', assigneeId);
-  if (!(await findEntity(assigneePath, memberSchema, transaction))) {
+  if (!(await findMember(groupId, assigneeId, transaction))) {
     throw new AppError(
       'invalid-state',
       `assigneeId=${assigneeId} is not a member of groupId=${groupId}`

@@ -1,10 +1,9 @@
 import { assignTaskCallable } from '~/api/model/task';
 
-import type { ServiceClients } from '../clients/types';
 import { createCallable } from '../common/createCallable';
 import type { FunctionExports } from '../common/types';
 import { assignTask } from './assignTask';
 
-export function createTaskFunctions(_clients: ServiceClients): FunctionExports {
+export function createTaskFunctions(): FunctionExports {
   return { assignTask: createCallable(assignTaskCallable, assignTask) };
 }

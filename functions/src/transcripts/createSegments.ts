@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import { LIMITS } from '~/api/model/limits';
 import type { SpeechSegment, TranscriptSegment } from '~/api/model/transcript';
 
-import { truncateText } from './truncateText';
+import { truncateText } from '../common/truncateText';
 
 /** Splits `text` into parts of at most `LIMITS.segmentTextLength`, at a space if possible. */
 function splitText(text: string): string[] {

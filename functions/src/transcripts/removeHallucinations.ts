@@ -2,16 +2,10 @@ import { windowed } from 'es-toolkit';
 
 import type { SpeechSegment } from '~/api/model/transcript';
 
+import { extractAlphanumerics } from '../common/extractAlphanumerics';
+
 /** Fewer consecutive terms than this can be a spoken answer, such as the names of two people. */
 const MIN_ECHO_TERM_COUNT = 4;
-
-/** Returns the letters and digits of `text` in lower case. */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
-}
 
 /** Closing lines of online videos, which speech models produce for silence. */
 const STOCK_PHRASES = [
@@ -28,7 +22,7 @@ const STOCK_PHRASES = [
   'チャンネル登録お願いします',
   '谢谢观看',
   '感谢观看',
-].map(normalizeText);
+].map(extractAlphanumerics);
 
 /** Returns whether `text` is a concatenation of zero or more `terms`, in any order. */
 function consistsOfTerms(text: string, terms: string[]): boolean {
@@ -60,15 +54,15 @@ export function removeHallucinations(
   segments: SpeechSegment[],
   vocabulary: string[]
 ): SpeechSegment[] {
-  const terms = vocabulary.map(normalizeText).filter((term) => term !== '');
+  const terms = vocabulary.map(extractAlphanumerics).filter((term) => term !== '');
   const suspectTerms = [...terms, ...STOCK_PHRASES];
-  if (segments.every(({ text }) => consistsOfTerms(normalizeText(text), suspectTerms))) {
+  if (segments.every(({ text }) => consistsOfTerms(extractAlphanumerics(text), suspectTerms))) {
     return [];
   }
 
   const hallucinations = [...listEchoRuns(terms), ...STOCK_PHRASES];
   return segments.filter((segment) => {
-    const text = normalizeText(segment.text);
+    const text = extractAlphanumerics(segment.text);
     const isHallucination =
       consistsOfTerms(text, suspectTerms) &&
       hallucinations.some((hallucination) => text.includes(hallucination));

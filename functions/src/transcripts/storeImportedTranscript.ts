@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { documentSchema, type Speaker } from '~/api/model/document';
@@ -5,14 +6,11 @@ import { AppError } from '~/api/model/errors';
 import type { Member } from '~/api/model/group';
 import { LIMITS } from '~/api/model/limits';
 import type { Recording, RecordingOptions } from '~/api/model/recording';
-import {
-  MAX_IMPORTED_SEGMENT_COUNT,
-  MAX_IMPORTED_SPEAKER_COUNT,
-  type SpeechSegment,
-} from '~/api/model/transcript';
+import { type SpeechSegment } from '~/api/model/transcript';
 
 import { findEntity } from '../common/entities';
 import { listMembers, requireMember } from '../common/membership';
+import { truncateText } from '../common/truncateText';
 import { matchAssignee } from '../minutes/matchAssignee';
 import { createJob, enqueueCurrentJob, type JobQueue } from '../processing/jobs';
 import {
@@ -24,12 +22,11 @@ import { createSegments } from './createSegments';
 import { paginateSegments } from './paginateSegments';
 import { createSpeakers } from './speakers';
 import { writePages } from './transcriptPages';
-import { truncateText } from './truncateText';
 
 /** Matches the empty label, and numbered ones such as `Speaker 2`, `SPEAKER_00` and `참석자 1`. */
 const ANONYMOUS_LABEL_PATTERN = /^(speaker|spk|화자|참석자|발화자|話者|说话人)?[\s_-]*\d*$/i;
 
-export interface ImportedTranscript extends Pick<
+interface ImportedTranscript extends Pick<
   Recording,
   'groupId' | 'ownerId' | 'title' | 'interfaceLanguage' | 'startedAt' | 'timeZone'
 > {
@@ -40,31 +37,43 @@ export interface ImportedTranscript extends Pick<
   hasTimestamps: boolean;
 }
 
-function normalizeSegment(segment: SpeechSegment, hasTimestamps: boolean): SpeechSegment {
-  const label = segment.speakerLabel.normalize('NFC').trim();
-  return {
-    speakerLabel: truncateText(label, LIMITS.speakerNameLength),
+function getSourceLabel({ speakerLabel }: SpeechSegment): string {
+  return truncateText(speakerLabel.normalize('NFC').trim(), LIMITS.speakerNameLength);
+}
+
+/**
+ * Replaces each label with its index in `sourceLabels`. A person's name is then stored only in
+ * `Speaker.name`, which renaming and account deletion replace.
+ */
+function normalizeSegments(
+  { segments, hasTimestamps }: ImportedTranscript,
+  sourceLabels: string[]
+): SpeechSegment[] {
+  const indexByLabel = new Map(sourceLabels.map((label, index) => [label, index]));
+  return segments.map((segment) => ({
+    speakerLabel: String(indexByLabel.get(getSourceLabel(segment))),
     startMs: hasTimestamps ? segment.startMs : 0,
     endMs: hasTimestamps ? segment.endMs : 0,
     text: segment.text,
-  };
+  }));
 }
 
-function identifySpeaker(speaker: Speaker, members: Member[]): Speaker {
-  return ANONYMOUS_LABEL_PATTERN.test(speaker.label)
+function identifySpeaker(speaker: Speaker, sourceLabels: string[], members: Member[]): Speaker {
+  const sourceLabel = sourceLabels[Number(speaker.label)] ?? '';
+  return ANONYMOUS_LABEL_PATTERN.test(sourceLabel)
     ? speaker
-    : { ...speaker, name: speaker.label, userId: matchAssignee(speaker.label, members) };
+    : { ...speaker, name: sourceLabel, userId: matchAssignee(sourceLabel, members) };
 }
 
 function assertTranscriptSize(segmentCount: number, speakerCount: number): void {
   if (segmentCount === 0) {
     throw new AppError('invalid-input', 'segments contains no text');
   }
-  if (segmentCount > MAX_IMPORTED_SEGMENT_COUNT || speakerCount > MAX_IMPORTED_SPEAKER_COUNT) {
+  if (segmentCount > LIMITS.importedSegmentCount || speakerCount > LIMITS.speakerCount) {
     throw new AppError(
       'limit-exceeded',
-      `segmentCount=${segmentCount} may be at most ${MAX_IMPORTED_SEGMENT_COUNT}, ` +
-        `and speakerCount=${speakerCount} at most ${MAX_IMPORTED_SPEAKER_COUNT}`
+      `segmentCount=${segmentCount} may be at most ${LIMITS.importedSegmentCount}, ` +
+        `and speakerCount=${speakerCount} at most ${LIMITS.speakerCount}`
     );
   }
 }
@@ -78,9 +87,8 @@ export async function storeImportedTranscript(
   queue: JobQueue
 ): Promise<void> {
   const { groupId, documentId, ownerId, title, startedAt, options, hasTimestamps } = transcript;
-  const segments = createSegments(
-    transcript.segments.map((segment) => normalizeSegment(segment, hasTimestamps))
-  );
+  const sourceLabels = uniq(transcript.segments.map(getSourceLabel));
+  const segments = createSegments(normalizeSegments(transcript, sourceLabels));
   const speakers = createSpeakers(segments);
   assertTranscriptSize(segments.length, speakers.length);
   const durationSec = Math.round(Math.max(...segments.map(({ endMs }) => endMs)) / 1000);
@@ -122,7 +130,7 @@ export async function storeImportedTranscript(
       currentVersion: 0,
       createdAt: startedAt,
       updatedAt: new Date(),
-      speakers: speakers.map((speaker) => identifySpeaker(speaker, members)),
+      speakers: speakers.map((speaker) => identifySpeaker(speaker, sourceLabels, members)),
       durationSec: hasTimestamps ? durationSec : null,
       segmentCount: segments.length,
       hasTimestamps,

@@ -195,10 +195,17 @@ describe("Emma's post", () => {
   }
 
   it('notifies nobody when it is an idea', async () => {
-    await notifyNewPost(
-      { ...createNoticeFields(team), id: 'post-1', kind: 'idea' },
-      team.pushSender
-    );
+    await adminFirestore
+      .doc(getEntityPath(team.groupId, 'posts', 'post-1'))
+      .set({ ...createNoticeFields(team), kind: 'idea' });
+
+    await notifyNewPost({ groupId: team.groupId, postId: 'post-1' }, team.pushSender);
+
+    expect(team.countPushes()).toEqual([0, 0, 0]);
+  });
+
+  it('notifies nobody when the trigger arrives after its deletion', async () => {
+    await notifyNewPost({ groupId: team.groupId, postId: 'deleted-post' }, team.pushSender);
 
     expect(team.countPushes()).toEqual([0, 0, 0]);
   });

@@ -2,9 +2,10 @@ import { addMinutes } from 'date-fns';
 import { range } from 'es-toolkit';
 
 import { registerDeviceCallable, unregisterDeviceCallable } from '~/api/model/device';
+import { LIMITS } from '~/api/model/limits';
 import { markNotificationsReadCallable } from '~/api/model/notification';
 import { getUserPath } from '~/api/model/paths';
-import { listDevices, MAX_DEVICE_COUNT } from '~/functions/src/notifications/devices';
+import { listDevices } from '~/functions/src/notifications/devices';
 import { invokeCallable } from '~/platform/backend';
 
 import { adminFirestore } from '../../support/admin';
@@ -55,7 +56,7 @@ describe('registerDevice', () => {
   });
 
   it('removes the oldest device beyond the limit', async () => {
-    const tokens = range(MAX_DEVICE_COUNT + 1).map(() => generateTestId('token'));
+    const tokens = range(LIMITS.deviceCount + 1).map(() => generateTestId('token'));
 
     for (const deviceToken of tokens) {
       await registerToken(user, deviceToken);

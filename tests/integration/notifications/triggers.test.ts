@@ -9,12 +9,14 @@ import { getScheduleCollection } from '~/functions/src/notifications/scheduledNo
 import { adminFirestore } from '../../support/admin';
 import { generateTestId } from '../../support/generateTestId';
 import { waitUntil } from '../../support/waitUntil';
+import { writeNotificationRecord } from '../../support/writeNotificationRecord';
 import {
   createEventFields,
   createNoticeFields,
   createPollFields,
   createTaskFields,
   createTeam,
+  listRecords,
 } from './support';
 
 let team;
@@ -107,4 +109,19 @@ it('schedules an event', async () => {
 
   const entry = await waitUntil(async () => (await entries.get()).docs[0]);
   expect(entry.data()).toMatchObject({ kind: 'eventStarting', groupId: team.groupId });
+});
+
+it.each([
+  ['task', 'tasks', createTaskFields],
+  ['event', 'events', () => createEventFields(team, new Date())],
+  ['post', 'posts', createNoticeFields],
+  ['poll', 'polls', createPollFields],
+])('deletes the records about a deleted %s', async (subjectType, collectionName, createFields) => {
+  const { groupId, emma } = team;
+  await writeEntity(collectionName, 'subject-1', createFields(team));
+  await writeNotificationRecord(emma.userId, { groupId, subjectType, subjectId: 'subject-1' });
+
+  await adminFirestore.doc(getEntityPath(groupId, collectionName, 'subject-1')).delete();
+
+  await expect(waitUntil(async () => (await listRecords(emma)).length === 0)).resolves.toBe(true);
 });

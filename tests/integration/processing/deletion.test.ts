@@ -23,6 +23,8 @@ import {
   type Team,
 } from './support';
 
+jest.mock('firebase-functions/logger');
+
 let team: Team;
 
 beforeAll(async () => {
@@ -199,6 +201,15 @@ describe('the scheduled cleanup', () => {
 
     expect(await storage.getObject(getUploadKey(mediaKey))).toBeNull();
     expect(await storage.getObject((await getRecording()).remoteKey)).not.toBeNull();
+  });
+
+  it('keeps a job that fails for the next run', async () => {
+    const { mediaKey } = await processRecording(team);
+    jest.spyOn(storage, 'deleteObject').mockRejectedValue(new Error('status 503'));
+
+    await runCleanupEarly(mediaKey);
+
+    expect(await listCleanupJobs(mediaKey)).toHaveLength(2);
   });
 
   it('deletes the jobs that it has run', async () => {

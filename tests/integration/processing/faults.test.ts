@@ -171,3 +171,9 @@ describe('duplicate deliveries', () => {
     expect(queue.pendingJobs).toMatchObject([{ stage: 'minutes' }]);
   });
 });
+
+it('completes a recording with a whitespace-only title, which the rules accept', async () => {
+  const { getRecording } = await processRecording(team, { title: ' ' });
+
+  expect((await getRecording()).state).toBe('done');
+});

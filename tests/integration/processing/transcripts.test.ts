@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { MAX_IMPORTED_SEGMENT_COUNT } from '~/api/model/transcript';
+import { LIMITS } from '~/api/model/limits';
 import { deleteDocumentData } from '~/functions/src/recordings/deleteDocument';
 import { storeImportedTranscript } from '~/functions/src/transcripts/storeImportedTranscript';
 import { type SegmentChanges, updateSegment } from '~/functions/src/transcripts/updateSegment';
@@ -77,6 +77,12 @@ describe('storeImportedTranscript', () => {
     ]);
   });
 
+  it("keeps the speakers' names out of the segments", async () => {
+    const segments = await harness.listSegments();
+
+    expect(segments.map(({ speakerLabel }) => speakerLabel)).toEqual(['0', '1', '2']);
+  });
+
   it('assigns a self-assigned task to the linked member', async () => {
     expect(await harness.listTasks()).toMatchObject([{ assigneeId: team.member.userId }]);
   });
@@ -120,7 +126,7 @@ describe('storeImportedTranscript', () => {
     ['a blank transcript', { segments: createSpeech([' ']) }, 'invalid-input'],
     [
       'too many segments',
-      { segments: createSpeech(range(MAX_IMPORTED_SEGMENT_COUNT + 1).map(String)) },
+      { segments: createSpeech(range(LIMITS.importedSegmentCount + 1).map(String)) },
       'limit-exceeded',
     ],
   ])('rejects %s', async (_, fields, code) => {

@@ -1,11 +1,7 @@
-import { addHours } from 'date-fns';
-
-import { RATE_LIMITS } from '~/api/model/limits';
-import { getRateLimitPath } from '~/functions/src/common/rateLimit';
 import { getDocumentReference } from '~/functions/src/recordings/recordingEntities';
 import { askQuestion } from '~/functions/src/search/askQuestion';
 
-import { adminFirestore } from '../../support/admin';
+import { exhaustRateLimit } from '../../support/exhaustRateLimit';
 import { selectDatabaseWithoutTriggers } from '../../support/search/selectDatabaseWithoutTriggers';
 import {
   addDocument,
@@ -158,9 +154,7 @@ describe('scope', () => {
 
 describe('rate limit', () => {
   it('rejects a question over the limit before it reaches a model', async () => {
-    await adminFirestore
-      .doc(getRateLimitPath('ask', member.userId))
-      .set({ callCount: RATE_LIMITS.ask.maxCount, expiresAt: addHours(new Date(), 1) });
+    await exhaustRateLimit('ask', member.userId);
 
     await expect(requestAnswer()).rejects.toMatchObject({ code: 'rate-limited' });
     expect(clients.embedTexts).not.toHaveBeenCalled();

@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit';
 
+import { extractAlphanumerics } from '../../common/extractAlphanumerics';
 import { InvalidReplyError } from '../errors';
 import type { TranslationRequest, Translator } from '../types';
 import type { ChatCompletionsClient } from './ChatCompletionsClient';
@@ -14,21 +15,14 @@ const MAX_BATCH_SIZE = 40;
 /** Allows for ids, source prefixes and a translation that is longer than its source. */
 const OUTPUT_TOKENS_PER_INPUT_TOKEN = 3;
 
-function normalizeText(text: string): string {
-  return text
-    .normalize()
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
-}
-
 /** A model that skips a line may renumber the rest, so `sourcePrefix` must match as well as `id`. */
 function findTranslation(replyLines: TranslatedLine[], id: number, text: string): string | null {
   const [line, ...duplicates] = replyLines.filter((replyLine) => replyLine.id === id);
   if (!line || duplicates.length > 0 || line.translation === '') {
     return null;
   }
-  const prefix = normalizeText(line.sourcePrefix);
-  return prefix !== '' && normalizeText(text).startsWith(prefix) ? line.translation : null;
+  const prefix = extractAlphanumerics(line.sourcePrefix);
+  return prefix !== '' && extractAlphanumerics(text).startsWith(prefix) ? line.translation : null;
 }
 
 /** Returns `null` for each missing line, and for its neighbours, which may have absorbed it. */
