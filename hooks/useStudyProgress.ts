@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import type { Member } from '~/api/model/group';
 import type { StudyProgress, StudyUnit } from '~/api/model/study';
 import {
   getStudyProgressQuery,
@@ -23,6 +24,8 @@ import { useSession } from './useSession';
 
 export interface GroupProgress {
   units: StudyUnit[];
+  /** Empty until they have loaded. */
+  members: Member[];
   /** Every member's stored record, without queued changes. */
   records: StudyProgress[];
   /** The user's completed units, including queued changes. */
@@ -38,6 +41,7 @@ export function useStudyProgress(
 ): Pick<QueryResult<GroupProgress | null>, 'data' | 'error'> {
   const { userId } = useSession();
   const { data: group } = useGroup(groupId);
+  const { data: members } = useMembers(groupId);
   const { data: units, pendingIds, error: unitsError } = useQuery(getStudyUnitsQuery(groupId));
   const { data: records, error: recordsError } = useQuery(getStudyProgressQuery(groupId));
   const outboxEntries = useOutboxEntries();
@@ -54,12 +58,13 @@ export function useStudyProgress(
     const completedUnitIds = applyCompletionChanges(storedIds, queuedChanges);
     return {
       units,
+      members: members ?? [],
       records,
       completedUnitIds,
       pendingUnitIds: new Set([...pendingIds, ...queuedChanges.map(({ unitId }) => unitId)]),
       summary: summarizeProgress(units, completedUnitIds),
     };
-  }, [groupId, userId, units, records, pendingIds, outboxEntries]);
+  }, [groupId, userId, units, members, records, pendingIds, outboxEntries]);
 
   return {
     data: group && group.type !== 'study' ? null : progress,
@@ -68,16 +73,20 @@ export function useStudyProgress(
 }
 
 /** Returns each current member's percentage, highest first. */
-export function useMemberPercentages(
-  groupId: string,
-  { units, records, summary }: GroupProgress
-): MemberPercentage[] {
+export function useMemberPercentages({
+  units,
+  members,
+  records,
+  summary,
+}: GroupProgress): MemberPercentage[] {
   const { userId } = useSession();
-  const { data: members } = useMembers(groupId);
 
   return useMemo(() => {
     const percentagesByUserId = getPercentagesByUserId(units, records);
     percentagesByUserId.set(userId, summary.percentage);
-    return rankMembers(members?.map((member) => member.userId) ?? [], percentagesByUserId);
+    return rankMembers(
+      members.map((member) => member.userId),
+      percentagesByUserId
+    );
   }, [members, userId, units, records, summary.percentage]);
 }

@@ -9,6 +9,7 @@ import {
   getDocsFromServer,
   setDoc,
   updateDoc,
+  writeBatch,
 } from 'firebase/firestore';
 import { z } from 'zod';
 
@@ -24,8 +25,6 @@ import { defineMutation, type MutationDefinition } from '~/database/mutation';
 import type { QueryDefinition } from '~/database/query';
 import type { Backend } from '~/platform/backend';
 import { toAppError } from '~/platform/toAppError';
-
-import { createEntityOnce } from './createEntityOnce';
 
 const completionSchema = z.object({
   groupId: idSchema,
@@ -59,6 +58,29 @@ export function getStudyProgressQuery(groupId: string): QueryDefinition<StudyPro
   };
 }
 
+/**
+ * Uses one batch, because each separate write would cause a snapshot and a render. The rules refuse
+ * a repeated batch after a reorder, so a refusal with a unit present means an earlier success.
+ */
+async function createUnitsOnce({ firestore }: Backend, units: StudyUnit[]): Promise<void> {
+  const batch = writeBatch(firestore);
+  for (const unit of units) {
+    batch.set(doc(firestore, getUnitPath(unit)), omit(unit, ['id']));
+  }
+  try {
+    await batch.commit();
+  } catch (error) {
+    const [firstUnit] = units;
+    if (!firstUnit || toAppError(error).code !== 'permission-denied') {
+      throw error;
+    }
+    const storedUnit = await getDocFromServer(doc(firestore, getUnitPath(firstUnit)));
+    if (!storedUnit.exists()) {
+      throw error;
+    }
+  }
+}
+
 export const createStudyUnitsMutation = defineMutation({
   name: 'createStudyUnits',
   payloadSchema: z.object({ groupId: idSchema, units: z.array(studyUnitSchema) }),
@@ -66,11 +88,7 @@ export const createStudyUnitsMutation = defineMutation({
   getLocalChanges: ({ units }) =>
     units.map((unit) => ({ kind: 'set', path: getUnitPath(unit), entity: unit })),
   getUserText: ({ units }) => units.map(({ title }) => title).join('\n'),
-  async sendMutation(backend, { units }) {
-    await Promise.all(
-      units.map((unit) => createEntityOnce(backend, getUnitPath(unit), omit(unit, ['id'])))
-    );
-  },
+  sendMutation: (backend, { units }) => createUnitsOnce(backend, units),
 });
 
 export const renameStudyUnitMutation = defineMutation({

@@ -57,6 +57,7 @@ test('study progress', async ({ openPhone, language, t }) => {
   await page.mouse.move(100, 400);
   await page.mouse.wheel(0, 2_000);
   await expect(page.getByText('75%')).toBeVisible();
+  await page.getByText(memberNames[2]).scrollIntoViewIfNeeded();
   await captureScreen(page, 'progress');
 
   await page.getByRole('button', { name: titles[3] }).click();

@@ -27,10 +27,10 @@ export function MemberProgressRow({
     <View className="gap-2 py-2">
       <View className="flex-row items-center gap-3">
         <Avatar name={name} color={color} size={28} />
-        <AppText numberOfLines={2} className="flex-1">
+        <AppText numberOfLines={2} className="min-w-0 flex-1">
           {isCurrentUser ? t('common.you') : name}
         </AppText>
-        {!isLargeText && <ProgressBar {...barProps} className="w-[44%]" />}
+        {!isLargeText && <ProgressBar {...barProps} className="w-[38%]" />}
         <AppText variant="caption" color="muted" className="min-w-10 text-right">
           {percentage}%
         </AppText>

@@ -50,7 +50,7 @@ export function ProgressList({
   const { t } = useTranslation();
   const { userId } = useSession();
   const getMember = useMemberLookup(groupId);
-  const members = useMemberPercentages(groupId, progress);
+  const members = useMemberPercentages(progress);
   const { units, completedUnitIds, pendingUnitIds, summary } = progress;
 
   function renderItem({ item }: { item: ListItem }): ReactElement {

@@ -1,7 +1,7 @@
 import { type ReactElement, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '~/components/ui/AppText';
 import { SvgGradient } from '~/components/ui/SvgGradient';
@@ -13,6 +13,14 @@ const RING_SIZES = {
   large: { diameter: 108, strokeWidth: 11, textVariant: 'number', maxTextScale: 1.15 },
   small: { diameter: 52, strokeWidth: 5, textVariant: 'label', maxTextScale: 1.1 },
 } as const;
+
+/** Returns a clockwise circle that starts at the top. A rotated `Circle` would rotate its gradient. */
+function createCirclePath(center: number, radius: number): string {
+  const topPoint = `${center} ${center - radius}`;
+  const bottomPoint = `${center} ${center + radius}`;
+  const arcCommand = `A ${radius} ${radius} 0 0 1`;
+  return `M ${topPoint} ${arcCommand} ${bottomPoint} ${arcCommand} ${topPoint}`;
+}
 
 interface ProgressRingProps {
   percentage: number;
@@ -27,7 +35,7 @@ export function ProgressRing({ percentage, size }: ProgressRingProps): ReactElem
   const center = diameter / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
-  const circleProps = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
+  const circleProps = { d: createCirclePath(center, radius), strokeWidth, fill: 'none' };
 
   return (
     <View
@@ -39,13 +47,12 @@ export function ProgressRing({ percentage, size }: ProgressRingProps): ReactElem
       aria-valuenow={percentage}>
       <Svg width={diameter} height={diameter}>
         <SvgGradient id={gradientId} colors={ACCENT_GRADIENT} size={diameter} />
-        <Circle {...circleProps} stroke={colors['surface-raised']} />
+        <Path {...circleProps} stroke={colors['surface-raised']} />
         {percentage > 0 && (
-          <Circle
+          <Path
             {...circleProps}
             stroke={`url(#${gradientId})`}
             strokeDasharray={[(circumference * percentage) / 100, circumference]}
-            transform={`rotate(-90 ${center} ${center})`}
           />
         )}
       </Svg>
