@@ -76,7 +76,7 @@ export const editor: typeof korean = {
     none: 'The text is unchanged.',
   },
   conflict: {
-    title: 'Compare changes',
+    title: 'Compare',
     notice: "Your changes aren't saved yet, because another version was saved first.",
     review: 'Compare and choose',
     heading: 'Another version was saved first',

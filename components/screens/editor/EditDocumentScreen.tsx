@@ -21,8 +21,6 @@ export function EditDocumentScreen({
 }: ScreenProps<'EditDocument'>): ReactElement {
   const { t } = useTranslation();
   const result = useDocumentOrLocal(documentKey.groupId, documentKey.documentId);
-  // The editor stays open when the document is deleted, so that the input can be copied.
-  const document = useLastPresentValue(result.data);
   const draftKey = getDocumentDraftKey(documentKey);
   const draft = useStoredValue(draftKey, documentDraftSchema).value;
   const { saveVersion } = useVersionWriter();
@@ -31,6 +29,8 @@ export function EditDocumentScreen({
   const hasConflict = useConflict(documentKey) !== null;
   const [opensWithConflict] = useState(hasConflict);
   const isBlockedByConflict = opensWithConflict && hasConflict;
+  // An open editor keeps its document when a conflict arises or the document is deleted.
+  const document = useLastPresentValue(hasConflict ? null : result.data);
 
   if (document && document.currentVersion > 0 && draft !== undefined && !isBlockedByConflict) {
     return (

@@ -102,7 +102,7 @@ export function Editor({
             disabled={!hasChanges || isDocumentDeleted}
             isLoading={saving.isRunning}
             onPress={saving.runAction}
-            className="mr-2.5 min-w-16"
+            className="my-1 mr-2.5 min-w-16"
           />
         }
       />

@@ -40,7 +40,7 @@ export function DiffLineRow({ line }: { line: DiffLine }): ReactElement {
 
   return (
     <View className="flex-row">
-      <AppText aria-hidden weight="semibold" color={color} className="w-5">
+      <AppText aria-hidden weight="semibold" color={color} className="min-w-5 pr-1.5">
         {symbol}
       </AppText>
       <TimedText time={line.timeMs !== null && <TimeChip timeMs={line.timeMs} />}>

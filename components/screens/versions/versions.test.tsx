@@ -109,6 +109,19 @@ it('drops the badge of a refused save and keeps its text', async () => {
   expect(await screen.findByText(/Summary\sMine/)).toBeOnTheScreen();
 });
 
+it("keeps the user's text in an open editor when their queued save conflicts", async () => {
+  const { services, session } = await renderNote({ isOnline: false });
+  await saveText(NOTE_SUMMARY, 'Mine');
+  await pressControl('Edit');
+  refuseNextSave('version-conflict');
+  await setServerSummaries(SUMMARIES);
+
+  await act(async () => services.setIsOnline(true));
+  await act(() => session.outbox.flushEntries());
+
+  expect(screen.getByDisplayValue('Mine')).toBeOnTheScreen();
+});
+
 describe('a conflict while two queued saves are replayed', () => {
   let app;
 
