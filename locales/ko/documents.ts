@@ -18,8 +18,8 @@ export const documents = {
     },
     custom: {
       title: '직접 선택',
-      firstDay: '시작',
-      lastDay: '끝',
+      firstDay: '시작일',
+      lastDay: '종료일',
       label: '{{firstDay}} ~ {{lastDay}}',
       apply: '적용',
     },
@@ -33,7 +33,7 @@ export const documents = {
   speakerCount_one: '화자 {{count}}명',
   speakerCount_other: '화자 {{count}}명',
   taskTally: '할 일 {{taskCount}}개 중 {{doneCount}}개 완료',
-  olderNeedNetwork: '더 오래된 문서는 인터넷에 연결되면 볼 수 있어요.',
+  olderNeedNetwork: '이전 문서는 인터넷에 연결되면 볼 수 있어요.',
   add: {
     title: '새 문서',
     record: '회의 녹음하기',

@@ -85,8 +85,8 @@ export const editor = {
     keep: '내 수정본을 새 버전으로 저장',
     discard: '내 수정본 버리기',
     discardTitle: '내 수정본을 버릴까요?',
-    discardMessage: '내 수정은 이 휴대폰에만 있어서 버리면 되돌릴 수 없어요.',
+    discardMessage: '내 수정본은 이 휴대폰에만 있어서 버리면 되돌릴 수 없어요.',
     blocksEditing: '내 수정본을 저장할지 버릴지 정하고 나면 이어서 수정할 수 있어요.',
-    resolved: '비교할 수정이 없어요',
+    resolved: '비교할 내용이 없어요',
   },
 };

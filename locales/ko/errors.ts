@@ -1,6 +1,6 @@
 export const errors = {
   network: '서버에 연결하지 못했어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
-  'service-unavailable': '서비스가 잠시 응답하지 않아요. 조금 뒤에 다시 시도해 주세요.',
+  'service-unavailable': '서버가 응답하지 않아요. 잠시 후 다시 시도해 주세요.',
   unauthenticated: '로그인이 만료됐어요. 다시 로그인해 주세요.',
   'permission-denied': '이 작업을 할 권한이 없어요.',
   'not-member': '이 그룹의 멤버가 아니에요.',
@@ -9,8 +9,8 @@ export const errors = {
   'already-exists': '같은 이름이 이미 있어요.',
   'invalid-input': '입력한 내용을 다시 확인해 주세요.',
   'invalid-state': '그사이 상태가 바뀌어서 지금은 할 수 없어요.',
-  'limit-exceeded': '한도에 도달해서 더 추가할 수 없어요.',
-  'rate-limited': '요청이 너무 많아요. 잠시 뒤에 다시 시도해 주세요.',
+  'limit-exceeded': '최대 개수를 채워서 더 추가할 수 없어요.',
+  'rate-limited': '요청이 너무 많아요. 잠시 후 다시 시도해 주세요.',
   'version-conflict': '다른 멤버가 먼저 문서를 수정했어요.',
   'sign-in-code-incorrect': '코드가 맞지 않아요. 메일을 다시 확인해 주세요.',
   'sign-in-code-expired': '더 이상 쓸 수 없는 코드예요. 새 코드를 받아 주세요.',

@@ -6,7 +6,7 @@ export const groups = {
   tasks: '할 일',
   memberCount_one: '멤버 {{count}}명',
   memberCount_other: '멤버 {{count}}명',
-  withUnread: '{{label}}, 안 읽은 소식 {{count}}개',
+  withUnread: '{{label}}, 읽지 않은 소식 {{count}}개',
   tabs: {
     Documents: '문서',
     Record: '녹음',
@@ -57,7 +57,7 @@ export const groups = {
   },
   unavailable: {
     title: '더 이상 볼 수 없는 그룹이에요',
-    description: '그룹이 삭제됐거나 멤버에서 빠졌어요.',
+    description: '그룹이 삭제됐거나 이제 이 그룹의 멤버가 아니에요.',
     action: '내 그룹 보기',
   },
 };

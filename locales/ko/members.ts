@@ -16,14 +16,14 @@ export const members = {
     question: '초대 코드를 바꿀까요?',
     message: '이미 보낸 코드와 링크는 더 이상 쓸 수 없어요. 지금 있는 멤버는 그대로예요.',
     confirm: '바꾸기',
-    done: '초대 코드를 바꿨어요.',
+    done: '초대 코드를 바꿨어요',
   },
   aliases: {
     title: '별칭 수정',
     description: '회의에서 부르는 다른 이름',
     label: '별칭',
     placeholder: '예: 김 팀장, Minsu',
-    hint: '쉼표로 구분해 주세요. 회의에서 이 이름으로 맡긴 일은 이 멤버에게 배정돼요.',
+    hint: '쉼표로 구분해 주세요. 회의에서 이 이름으로 일을 맡기면 이 멤버가 담당자가 돼요.',
     footer: '회의에서 부르는 이름을 별칭으로 등록하면 할 일의 담당자를 더 정확하게 찾아요.',
     tooMany: '별칭은 10개까지 등록할 수 있어요.',
     tooLong: '별칭 하나는 30자까지 쓸 수 있어요.',
@@ -47,7 +47,7 @@ export const members = {
     message:
       '바로 그룹을 볼 수 없게 되고, 맡고 있던 할 일은 담당자가 없어져요. 작성한 내용은 남고, 초대 코드는 새로 바뀌어요.',
     confirm: '내보내기',
-    done: '{{name}} 님을 내보냈어요.',
+    done: '{{name}} 님을 내보냈어요',
   },
   rename: {
     title: '그룹 이름 바꾸기',
@@ -57,19 +57,19 @@ export const members = {
     title: '그룹 나가기',
     question: '그룹에서 나갈까요?',
     message:
-      '‘{{groupName}}’의 문서와 대화를 더 이상 볼 수 없고, 맡고 있던 할 일은 담당자가 없어져요. 내가 작성한 내용은 그룹에 남아요.',
+      '‘{{groupName}}’의 문서와 채팅을 더 이상 볼 수 없고, 맡고 있던 할 일은 담당자가 없어져요. 내가 작성한 내용은 그룹에 남아요.',
     successor: '{{name}} 님이 새 관리자가 돼요.',
     lastMember: '마지막 멤버라서 나가면 그룹도 삭제돼요.',
     confirm: '나가기',
     confirmDeletion: '나가고 삭제',
-    done: '그룹에서 나왔어요.',
+    done: '그룹에서 나왔어요',
   },
   delete: {
     title: '그룹 삭제',
-    description: '모든 멤버에게서 사라져요',
+    description: '모든 멤버의 목록에서 사라져요',
     question: '그룹을 삭제할까요?',
     message:
       '‘{{groupName}}’의 녹음, 문서, 할 일, 일정, 게시글, 채팅이 모두 사라지고 되돌릴 수 없어요.',
-    done: '그룹을 삭제했어요.',
+    done: '그룹을 삭제했어요',
   },
 };

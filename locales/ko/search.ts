@@ -5,7 +5,7 @@ export const search = {
     count_other: '문서 {{count}}개',
     title: '검색 결과',
     offline: '오프라인에서는 이 휴대폰에 저장된 문서의 제목, 본문, 키워드만 찾아요.',
-    failed: '대화 내용과 예전 문서는 찾지 못했어요. {{reason}}',
+    failed: '대화 내용과 이전 문서는 검색하지 못했어요. {{reason}}',
     sources: {
       keyword: '키워드',
       transcript: '대화 내용',
@@ -15,7 +15,7 @@ export const search = {
   noMatch: {
     title: '‘{{query}}’ 검색 결과가 없어요',
     description: '더 짧은 단어나 다른 표현으로 찾아보세요.',
-    filtered: '선택한 필터 안에서만 찾았어요. 필터를 끄고 다시 찾아보세요.',
+    filtered: '선택한 필터 안에서만 찾았어요. 필터를 해제하고 다시 찾아보세요.',
   },
   tooLong: '검색어가 너무 길어요',
   failed: '검색을 마치지 못했어요',

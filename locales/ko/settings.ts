@@ -20,8 +20,8 @@ export const settings = {
   language: '언어',
   notifications: {
     title: '알림',
-    taskDeadlines: '할 일 마감',
-    taskAssignments: '내게 맡겨진 할 일',
+    taskDeadlines: '할 일 기한',
+    taskAssignments: '새로 맡은 할 일',
     events: '다가오는 일정',
     minutes: '회의록 완성',
     board: '새 공지와 투표',
@@ -46,11 +46,11 @@ export const settings = {
     },
     server: {
       title: '서버',
-      text: '글은 Google Firebase에, 음성은 도란 운영자의 저장소에 암호화된 연결로 전송돼요. 앱에서는 그룹 멤버만 열 수 있어요. 종단 간 암호화는 아니어서 서버 운영자는 접근할 수 있어요.',
+      text: '글은 Google Firebase로, 녹음 파일은 도란 운영자의 저장소로 암호화된 연결을 통해 전송돼요. 앱에서는 그룹 멤버만 열 수 있어요. 종단 간 암호화는 아니어서 서버 운영자는 접근할 수 있어요.',
     },
     models: {
       title: '받아쓰기와 요약',
-      text: '음성, 문서, 질문과 멤버 이름은 운영자가 직접 운영하는 음성·언어 서버에서 처리해요.',
+      text: '녹음 파일, 문서, 질문과 멤버 이름은 운영자가 직접 관리하는 음성·언어 서버에서 처리해요.',
     },
     notifications: {
       title: '알림과 오류 보고',
@@ -58,7 +58,7 @@ export const settings = {
     },
     deletion: {
       title: '삭제',
-      text: '문서를 삭제하면 음성도 함께 지워져요. 로그아웃하면 이 휴대폰의 데이터가, 계정을 삭제하면 내 녹음과 글이 지워져요.',
+      text: '문서를 삭제하면 녹음 파일도 함께 지워져요. 로그아웃하면 이 휴대폰의 데이터가, 계정을 삭제하면 내 녹음과 글이 지워져요.',
     },
   },
 };

@@ -19,7 +19,7 @@ export const signIn = {
   name: {
     header: '환영해요',
     title: '어떻게 불러 드릴까요?',
-    description: '회의에서 불리는 이름을 쓰면 내 할 일을 알아서 찾아 드려요.',
+    description: '회의에서 부르는 이름을 적으면 맡은 할 일을 알아서 찾아 드려요.',
     label: '이름',
     submit: '시작하기',
   },

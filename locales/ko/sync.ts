@@ -21,6 +21,6 @@ export const sync = {
     empty: '확인할 내용이 없어요',
     review: '비교하기',
     discardTitle: '이 내용을 버릴까요?',
-    discardMessage: '이 휴대폰에만 있는 내용이라 되돌릴 수 없어요.',
+    discardMessage: '이 휴대폰에만 있는 내용이라 버리면 되돌릴 수 없어요.',
   },
 };

@@ -44,7 +44,7 @@ export const tasks = {
     label: '미리 알림',
     add: '미리 알림 추가',
     at: '미리 알림 {{time}}',
-    inPast: '이미 지난 시간이에요. 앞으로의 시간을 골라 주세요.',
+    inPast: '이미 지난 시간이에요. 지금 이후로 골라 주세요.',
   },
   source: {
     title: '이 할 일이 나온 곳',
@@ -60,7 +60,7 @@ export const tasks = {
   },
   detail: {
     header: '할 일',
-    rename: '이름 바꾸기',
+    rename: '할 일 수정',
     delete: '할 일 삭제',
     readOnly: '{{name}} 님의 할 일이에요. 담당자만 수정하거나 완료할 수 있어요.',
   },
@@ -70,7 +70,7 @@ export const tasks = {
     morning: '{{name}} 님, 좋은 아침이에요',
     afternoon: '{{name}} 님, 좋은 오후예요',
     evening: '{{name}} 님, 오늘도 수고했어요',
-    dueThisWeek: '이번 주 마감',
+    dueThisWeek: '이번 주까지',
     overdue: '기한 지남',
     nextEvent: '다음 일정',
     hint: '모든 그룹의 내 할 일을 열어요',

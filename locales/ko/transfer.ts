@@ -18,9 +18,9 @@ export const transfer = {
     titleHint: '비워 두면 내용에 맞게 지어 드려요.',
     dateLabel: '회의 일시',
     dateHint: '‘금요일까지’ 같은 기한은 이 날짜를 기준으로 계산해요.',
-    futureDate: '회의가 열린 지난 날짜와 시간을 골라 주세요.',
-    lineCount_one: '대화 {{count}}개',
-    lineCount_other: '대화 {{count}}개',
+    futureDate: '회의 일시는 지금 이전으로 골라 주세요.',
+    lineCount_one: '문장 {{count}}개',
+    lineCount_other: '문장 {{count}}개',
     rejections: {
       empty: '내용이 없는 빈 파일이에요.',
       unsupported:
@@ -35,7 +35,7 @@ export const transfer = {
       'not-utf8': 'UTF-8로 저장한 텍스트가 아니에요. 인코딩을 UTF-8로 바꿔서 다시 저장해 주세요.',
       'no-speech':
         '대화 내용을 찾지 못했어요. 한 줄에 하나씩 ‘이름: 내용’으로 적혀 있는지 확인해 주세요.',
-      'too-many-segments': '대화가 {{maxSegmentCount}}개보다 많아요. 나눠서 가져와 주세요.',
+      'too-many-segments': '문장이 {{maxSegmentCount}}개보다 많아요. 나눠서 가져와 주세요.',
       'too-many-speakers':
         '화자가 {{maxSpeakerCount}}명보다 많아요. 녹취록 파일이 맞는지 확인해 주세요.',
     },
