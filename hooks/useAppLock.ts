@@ -22,15 +22,15 @@ export function useAppLock(): AppLock {
     setIsLocked(false);
   }
 
-  const unlocking = useAction(async () => {
+  const unlockAction = useAction(async () => {
     // After the device's passcode has been removed, no prompt could ever succeed.
     const canPrompt = await screenLock.isAvailable();
     if (!canPrompt || (await screenLock.authenticateUser(t('settings.appLock.prompt')))) {
       setIsLocked(false);
     }
   });
-  const showPrompt = useEffectEvent(unlocking.runAction);
-  const isPromptVisible = useEffectEvent(() => unlocking.isRunning);
+  const showPrompt = useEffectEvent(unlockAction.runAction);
+  const isPromptVisible = useEffectEvent(() => unlockAction.isRunning);
 
   useEffect(() => {
     if (!isAppLockEnabled) {
@@ -57,10 +57,10 @@ export function useAppLock(): AppLock {
 
   const promptAtLaunch = useEffectEvent(() => {
     if (isLocked) {
-      unlocking.runAction();
+      unlockAction.runAction();
     }
   });
   useEffect(() => promptAtLaunch(), []);
 
-  return { isLocked, unlockApp: unlocking.runAction };
+  return { isLocked, unlockApp: unlockAction.runAction };
 }

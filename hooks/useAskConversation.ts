@@ -8,7 +8,7 @@ import { useAction } from './useAction';
 import { useCallable } from './useCallable';
 import { useLanguage } from './useRuntime';
 
-export interface ScopedQuestion {
+interface ScopedQuestion {
   question: string;
   /** `null` asks in all the user's groups. */
   groupId: string | null;

@@ -24,6 +24,7 @@ import { findNextEvent } from '~/lib/calendar/eventTimes';
 import { useQueryAcrossGroups } from './useGroups';
 import { type QueryResult, useEntity, useQueries } from './useQuery';
 import { useSession } from './useSession';
+import { useStableValue } from './useStableValue';
 
 type EventMutations = Record<
   'createEvent' | 'updateEvent' | 'deleteEvent',
@@ -40,15 +41,14 @@ function useEntries(groupId: string, startAt: Date, endAt?: Date): QueryResult<C
 
 /** Returns the events and deadlines of the month that contains `day`. */
 export function useMonthEntries(groupId: string, day: Date): QueryResult<EntriesByDay> {
-  const { startAt, endAt } = getMonthRange(day);
+  const { startAt, endAt } = useStableValue(getMonthRange(day));
   const result = useEntries(groupId, startAt, endAt);
-  const monthStartMs = startAt.getTime();
   return useMemo(
     () => ({
       ...result,
-      data: result.data && groupMonthEntries(result.data, new Date(monthStartMs)),
+      data: result.data && groupMonthEntries(result.data, startAt),
     }),
-    [result, monthStartMs]
+    [result, startAt]
   );
 }
 

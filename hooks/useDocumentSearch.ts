@@ -1,4 +1,4 @@
-import { difference, isEqual, union, uniqBy } from 'es-toolkit';
+import { difference, union, uniqBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 
 import type { AppError } from '~/api/model/errors';
@@ -10,6 +10,7 @@ import { searchCachedDocuments } from '~/lib/search/searchCachedDocuments';
 import { useQueries } from './useQuery';
 import { useSearchableDocuments } from './useSearchableDocuments';
 import { useServerSearch } from './useServerSearch';
+import { useStableValue } from './useStableValue';
 
 const PAGE_RESULT_COUNT = 20;
 
@@ -25,16 +26,6 @@ interface DocumentSearch {
   loadMore: () => void;
   /** Removes the document from `results` if it is deleted. Call it when the user opens one. */
   watchDocument: (documentId: string) => void;
-}
-
-/** Returns the same object until `value` changes deeply. */
-function useStableValue<Value>(value: Value): Value {
-  const [stableValue, setStableValue] = useState(value);
-  if (!isEqual(stableValue, value)) {
-    setStableValue(value);
-    return value;
-  }
-  return stableValue;
 }
 
 function useDeletedIds(groupId: string, documentIds: string[]): string[] {

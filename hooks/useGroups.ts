@@ -14,6 +14,7 @@ import type { Identified, QueryDefinition } from '~/database/query';
 import { type QueryResult, useEntity, useQueries, useQuery } from './useQuery';
 import { useServices } from './useRuntime';
 import { useSession } from './useSession';
+import { useStableValue } from './useStableValue';
 
 /** Returns the user's member record in each of their groups. */
 export function useMemberships(): QueryResult<Member[]> {
@@ -76,13 +77,14 @@ export function useGroupCacheCleanup(): void {
   const { queryCache, storage } = useSession();
   const { reportError } = useServices();
   const { data: memberships, isSynced } = useMemberships();
-  const joinedGroupIds = isSynced ? memberships?.map(({ groupId }) => groupId).join() : undefined;
+  const groupIds = useStableValue(
+    isSynced ? memberships?.map(({ groupId }) => groupId) : undefined
+  );
 
   useEffect(() => {
-    if (joinedGroupIds !== undefined) {
-      const groupIds = joinedGroupIds.split(',');
+    if (groupIds) {
       queryCache.retainGroups(groupIds).catch(reportError);
       retainGroupDrafts(storage, groupIds).catch(reportError);
     }
-  }, [queryCache, storage, joinedGroupIds, reportError]);
+  }, [queryCache, storage, groupIds, reportError]);
 }

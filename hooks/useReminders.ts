@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -19,6 +18,7 @@ import { useNotificationPermission } from './useNotificationPermission';
 import { useNow } from './useNow';
 import { useServices } from './useRuntime';
 import { useSession } from './useSession';
+import { useStableValue } from './useStableValue';
 
 /** Returns the reminders of the user's open tasks, in the groups whose tasks have loaded. */
 function useReminders(): Reminder[] {
@@ -56,11 +56,7 @@ function useReminderPlan(): ReminderPlan | undefined {
     unloadedGroupIds,
   };
 
-  const [stablePlan, setStablePlan] = useState<ReminderPlan | undefined>(plan);
-  if (!isEqual(plan, stablePlan)) {
-    setStablePlan(plan);
-  }
-  return stablePlan;
+  return useStableValue(plan);
 }
 
 export function useHasUpcomingReminder(): boolean {

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { useServices } from './useRuntime';
 import { useSession } from './useSession';
 
-export interface StoredValue<Value> {
+interface StoredValue<Value> {
   /** `undefined` while loading, and `null` when nothing is stored. */
   value: Value | null | undefined;
   /** `null` removes the stored value. */

@@ -20,7 +20,7 @@ import { useSession } from './useSession';
 /** Equal to the chat's first page, so that the badge and the chat share one listener. */
 const PAGE_SIZE = MESSAGE_PAGE_SIZE;
 
-export interface UnreadCounts {
+interface UnreadCounts {
   chat: number;
   board: number;
   total: number;

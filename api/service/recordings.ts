@@ -27,15 +27,15 @@ export const recordingMetadataSchema = recordingSchema.omit({
   remoteKey: true,
   stage: true,
 });
-export type RecordingMetadata = z.infer<typeof recordingMetadataSchema>;
+type RecordingMetadata = z.infer<typeof recordingMetadataSchema>;
 
-export interface UploadRequest extends RecordingMetadata {
+interface UploadRequest extends RecordingMetadata {
   documentTitle: string;
   /** Once the server has had the recording, its absence means that it was deleted. */
   isOnServer: boolean;
 }
 
-export type UploadDecision = 'send-audio' | 'processing' | 'done' | 'deleted';
+type UploadDecision = 'send-audio' | 'processing' | 'done' | 'deleted';
 
 /** What the phone asks of the server for its own recordings. Every write is idempotent. */
 export interface RecordingService {

@@ -20,7 +20,7 @@ export function LinkedText({
   ...textProps
 }: LinkedTextProps): ReactElement {
   const parts = useMemo(() => splitTextByLinks(text), [text]);
-  const opening = useToastAction(openURL);
+  const openAction = useToastAction(openURL);
 
   return (
     <AppText {...textProps}>
@@ -31,7 +31,7 @@ export function LinkedText({
             role="link"
             color={linkColor}
             className="underline"
-            onPress={() => opening.runAction(url)}
+            onPress={() => openAction.runAction(url)}
             onLongPress={textProps.onLongPress}>
             {partText}
           </TextSpan>

@@ -5,7 +5,8 @@ import { InlineNotice } from '~/components/ui/InlineNotice';
 import { ListSkeleton } from '~/components/ui/ListSkeleton';
 import type { PagedQueryResult } from '~/hooks/usePagedQuery';
 import { useIsOnline } from '~/hooks/useRuntime';
-import { useSession } from '~/hooks/useSession';
+
+import { QueryErrorNotice } from './QueryErrorNotice';
 
 interface NextPageStatusProps {
   result: Pick<PagedQueryResult<unknown>, 'hasMore' | 'error'>;
@@ -18,12 +19,10 @@ export function NextPageStatus({
   offlineMessage,
 }: NextPageStatusProps): ReactElement | null {
   const { t } = useTranslation();
-  const { queryCache } = useSession();
   const isOnline = useIsOnline();
 
   if (error) {
-    const action = { label: t('common.retry'), onPress: () => queryCache.retryFailedQueries() };
-    return <InlineNotice tone="error" message={t(`errors.${error.code}`)} action={action} />;
+    return <QueryErrorNotice error={error} />;
   }
   if (!hasMore) {
     return null;

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { joinClassNames } from './joinClassNames';
 import type { ColorToken } from './theme/tokens';
 
-export type BadgeTone = 'accent' | 'neutral' | 'success' | 'danger';
+type BadgeTone = 'accent' | 'neutral' | 'success' | 'danger';
 
 const TONE_STYLES: Record<BadgeTone, { color: ColorToken; backgroundClass: string }> = {
   accent: { color: 'accent-text', backgroundClass: 'bg-accent-tint' },

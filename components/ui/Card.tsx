@@ -8,23 +8,15 @@ interface CardProps extends AccessibilityProps {
   /** Change the padding with `px-*` and `py-*`, which take precedence over the default `p-4`. */
   className?: string;
   onPress?: () => void;
-  onLongPress?: () => void;
   testID?: string;
   children: ReactNode;
 }
 
-export function Card({ className, onPress, onLongPress, ...viewProps }: CardProps): ReactElement {
+export function Card({ className, onPress, ...viewProps }: CardProps): ReactElement {
   const cardClassName = joinClassNames('rounded-card bg-surface p-4', className);
 
   if (!onPress) {
     return <View className={cardClassName} {...viewProps} />;
   }
-  return (
-    <PressableBox
-      onPress={() => onPress()}
-      onLongPress={onLongPress}
-      className={cardClassName}
-      {...viewProps}
-    />
-  );
+  return <PressableBox onPress={() => onPress()} className={cardClassName} {...viewProps} />;
 }

@@ -4,17 +4,14 @@ import { View } from 'react-native';
 import type { ColorToken } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
 
-interface ColorDotProps {
-  color: ColorToken;
-  size?: number;
-}
+const DOT_SIZE = 9;
 
-export function ColorDot({ color, size = 9 }: ColorDotProps): ReactElement {
+export function ColorDot({ color }: { color: ColorToken }): ReactElement {
   const { colors } = useTheme();
   return (
     <View
       className="rounded-full"
-      style={{ width: size, height: size, backgroundColor: colors[color] }}
+      style={{ width: DOT_SIZE, height: DOT_SIZE, backgroundColor: colors[color] }}
     />
   );
 }

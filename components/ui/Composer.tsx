@@ -19,7 +19,6 @@ interface ComposerProps {
   disabledReason?: string | null;
   errorMessage?: string | null;
   isSending?: boolean;
-  autoFocus?: boolean;
 }
 
 /** A bottom toolbar that keeps itself above the keyboard and the home indicator. */
@@ -31,7 +30,6 @@ export function Composer({
   disabledReason,
   errorMessage,
   isSending = false,
-  autoFocus,
 }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
@@ -79,7 +77,6 @@ export function Composer({
             ref={inputRef}
             multiline
             aria-label={placeholder}
-            autoFocus={autoFocus}
             placeholder={placeholder}
             value={value}
             onChangeText={handleChangeText}

@@ -14,7 +14,6 @@ interface FormScreenProps {
   title: string;
   onClose?: () => void;
   closeIcon?: IconName;
-  headerRight?: ReactNode;
   submitLabel: string;
   onSubmit: () => void | Promise<void>;
   isSubmitting?: boolean;
@@ -28,7 +27,6 @@ export function FormScreen({
   title,
   onClose,
   closeIcon = 'close',
-  headerRight,
   submitLabel,
   onSubmit,
   isSubmitting,
@@ -41,7 +39,7 @@ export function FormScreen({
 
   return (
     <Screen>
-      <ScreenHeader title={title} onBack={onClose} backIcon={closeIcon} right={headerRight} />
+      <ScreenHeader title={title} onBack={onClose} backIcon={closeIcon} />
       <ScreenScrollView bottomOffset={footerHeight}>{children}</ScreenScrollView>
       {/* The keyboard covers the bottom inset, so the footer rises by that much less. */}
       <KeyboardStickyView offset={{ opened: insets.bottom }}>

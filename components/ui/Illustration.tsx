@@ -41,17 +41,16 @@ const FAILURE_ILLUSTRATIONS: readonly IllustrationName[] = ['offline', 'error', 
 
 interface IllustrationProps {
   name: IllustrationName;
-  size?: number;
 }
 
 /** The outline mascot in front of an object. Draw it on the `background` colour. */
-export function Illustration({ name, size = 164 }: IllustrationProps): ReactElement {
+export function Illustration({ name }: IllustrationProps): ReactElement {
   const { colors } = useTheme();
   const mouthPath = FAILURE_ILLUSTRATIONS.includes(name) ? MASCOT_PATHS.frown : MASCOT_PATHS.smile;
 
   return (
     <View aria-hidden>
-      <Svg width={size} height={(size * 148) / 164} viewBox="0 0 164 148">
+      <Svg width={164} height={148} viewBox="0 0 164 148">
         <G
           fill="none"
           stroke={colors.illustration}

@@ -12,7 +12,6 @@ interface OptionTileProps {
   description?: string;
   isSelected: boolean;
   onPress: () => void;
-  disabled?: boolean;
 }
 
 export function OptionTile({
@@ -21,13 +20,11 @@ export function OptionTile({
   description,
   isSelected,
   onPress,
-  disabled,
 }: OptionTileProps): ReactElement {
   return (
     <PressableBox
       role="radio"
       aria-checked={isSelected}
-      disabled={disabled}
       onPress={() => onPress()}
       className={joinClassNames(
         'grow rounded-card border-2 bg-surface px-3.5 py-3',

@@ -1,33 +1,29 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { CARD_GAP, FLOATING_BUTTON_CLEARANCE, LIST_CONTENT_STYLE } from './theme/layout';
+import { CARD_GAP, LIST_CONTENT_STYLE } from './theme/layout';
 
 const BOTTOM_PADDING = 24;
 /** Space under the caret for the bottom of its field and a line of error text. */
 const CARET_CLEARANCE = 56;
 
-interface ScreenScrollViewProps extends Omit<
+type ScreenScrollViewProps = Omit<
   ComponentProps<typeof KeyboardAwareScrollView>,
   'className' | 'contentContainerClassName'
-> {
-  hasFloatingButton?: boolean;
-}
+>;
 
 export function ScreenScrollView({
-  hasFloatingButton = false,
   bottomOffset = 0,
   contentContainerStyle,
   ...scrollViewProps
 }: ScreenScrollViewProps): ReactElement {
-  const paddingBottom = hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : BOTTOM_PADDING;
   return (
     <KeyboardAwareScrollView
       bottomOffset={bottomOffset + CARET_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         LIST_CONTENT_STYLE,
-        { flexGrow: 1, gap: CARD_GAP, paddingBottom },
+        { flexGrow: 1, gap: CARD_GAP, paddingBottom: BOTTOM_PADDING },
         contentContainerStyle,
       ]}
       {...scrollViewProps}

@@ -6,7 +6,7 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Illustration, type IllustrationName } from './Illustration';
 
-export interface StateAction {
+interface StateAction {
   label: string;
   icon?: IconName;
   onPress: () => void;

@@ -1,4 +1,4 @@
-export const ADTS_HEADER_BYTES = 7;
+const ADTS_HEADER_BYTES = 7;
 
 const SAMPLES_PER_BLOCK = 1024;
 const SAMPLE_RATES_HZ = [

@@ -12,8 +12,8 @@ import {
   startOfMonth,
 } from 'date-fns';
 
-export type RelativeDayName = 'yesterday' | 'today' | 'tomorrow';
-export type DayPeriod = 'morning' | 'afternoon' | 'evening';
+type RelativeDayName = 'yesterday' | 'today' | 'tomorrow';
+type DayPeriod = 'morning' | 'afternoon' | 'evening';
 
 const RELATIVE_DAY_NAMES = new Map<number, RelativeDayName>([
   [-1, 'yesterday'],

@@ -14,7 +14,7 @@ import type { CalendarEvent, EventTimes } from '~/api/model/event';
 
 import { getNextFullHour } from './days';
 
-export type EventStatus = 'upcoming' | 'ongoing' | 'ended';
+type EventStatus = 'upcoming' | 'ongoing' | 'ended';
 
 const DEFAULT_START_HOUR = 10;
 

@@ -2,7 +2,7 @@ import { startOfDay, startOfISOWeek, startOfMonth, subDays, subWeeks } from 'dat
 
 import type { GroupDocument } from '~/api/model/document';
 
-export interface PeriodItem {
+interface PeriodItem {
   kind: 'period';
   key: string;
   name: 'today' | 'yesterday' | 'thisWeek' | 'lastWeek' | 'month';

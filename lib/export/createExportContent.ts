@@ -14,7 +14,7 @@ import { formatDate } from '../time/formatDate';
 import { getSpeakerNames } from '../transcript/speakerNames';
 import type { ExportContent, ExportSection } from './types';
 
-export interface ExportSource {
+interface ExportSource {
   document: GroupDocument;
   projectName: string | undefined;
   tasks: (Pick<Task, 'title' | 'done' | 'dueAt'> & { assigneeName: string | null })[];

@@ -24,7 +24,7 @@ export interface TranscriptContent {
 export type FileContent = AudioContent | TranscriptContent;
 
 /** Each cause has a message under `transfer.import.rejections` in both locales. */
-export type RejectionCause =
+type RejectionCause =
   | 'empty'
   | 'unsupported'
   | 'video'

@@ -1,6 +1,6 @@
 import { find } from 'linkifyjs';
 
-export interface TextPart {
+interface TextPart {
   text: string;
   /** Present when `text` is a web link. */
   url?: string;

@@ -11,7 +11,7 @@ export interface TaskSection {
   tasks: Task[];
 }
 
-export interface TaskCounts {
+interface TaskCounts {
   /** Includes the tasks that are due later today. */
   dueThisWeekCount: number;
   overdueCount: number;

@@ -4,7 +4,7 @@ import type { Speaker } from '~/api/model/document';
 import type { TranscriptSegment } from '~/api/model/transcript';
 
 /** Consecutive intervals of the audio with the same main speaker. */
-export interface SpeakerRun {
+interface SpeakerRun {
   /** `null` for silence. */
   speakerLabel: string | null;
   intervalCount: number;

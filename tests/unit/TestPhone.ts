@@ -29,7 +29,7 @@ function bindToProcess(target, appProcess) {
 }
 
 /** Runs a recording session, under Jest's fake timers, on storage that survives `launchApp`. */
-export class TestPhone {
+class TestPhone {
   storageServices = createStorageServices();
   fileStore = new MemoryFileStore();
   microphone = new TestMicrophone(this.fileStore);

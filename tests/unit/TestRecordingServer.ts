@@ -74,9 +74,9 @@ export class TestRecordingServer {
   }
 
   watchRecording(key, onChange) {
-    const listener = () => onChange(this.recordingsByPath.get(getPath(key)) ?? null);
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    const reportRecording = () => onChange(this.recordingsByPath.get(getPath(key)) ?? null);
+    this.listeners.add(reportRecording);
+    return () => this.listeners.delete(reportRecording);
   }
 
   handleRequest(requestName, key, applyToRecording) {

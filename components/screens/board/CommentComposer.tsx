@@ -26,7 +26,7 @@ export function CommentComposer({
   const validationMessage = hasDraft ? validateBody(draft) : undefined;
   useDiscardGuard(hasDraft);
 
-  const sending = useAction(async (body: string) => {
+  const sendAction = useAction(async (body: string) => {
     if (validateBody(body) === undefined) {
       await createComment(postId, body);
       setDraft('');
@@ -40,10 +40,10 @@ export function CommentComposer({
     <Composer
       value={draft}
       onChangeText={setDraft}
-      onSend={sending.runAction}
+      onSend={sendAction.runAction}
       placeholder={t('board.comments.placeholder')}
       disabledReason={hasPost ? null : t('board.comments.postDeleted')}
-      errorMessage={validationMessage ?? sending.errorMessage}
+      errorMessage={validationMessage ?? sendAction.errorMessage}
     />
   );
 }

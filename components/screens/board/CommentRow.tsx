@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PostComment } from '~/api/model/post';
+import { Byline } from '~/components/shared/Byline';
 import { LinkedText } from '~/components/shared/LinkedText';
 import { Card } from '~/components/ui/Card';
 import { IconButton } from '~/components/ui/IconButton';
 import { PendingBadge } from '~/components/ui/PendingBadge';
 import { useSession } from '~/hooks/useSession';
-
-import { Byline } from './Byline';
 
 interface CommentRowProps {
   groupId: string;

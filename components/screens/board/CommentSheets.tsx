@@ -5,10 +5,9 @@ import { commentBodySchema, type PostComment } from '~/api/model/post';
 import { useToastAction } from '~/components/shared/useToastAction';
 import { ActionSheet, type SheetAction } from '~/components/ui/ActionSheet';
 import { TextPromptSheet } from '~/components/ui/TextPromptSheet';
+import { useConfirmDeletion } from '~/components/ui/useConfirmDeletion';
 import { useErrorMessage } from '~/hooks/useErrorMessage';
 import { useCommentMutations } from '~/hooks/usePosts';
-
-import { useConfirmDeletion } from './useConfirmDeletion';
 
 interface CommentSheetsProps {
   groupId: string;
@@ -29,8 +28,12 @@ export function CommentSheets({
   const { updateComment, deleteComment } = useCommentMutations(groupId);
   const [editedComment, setEditedComment] = useState<PostComment | null>(null);
 
-  const deleting = useToastAction(async (comment: PostComment) => {
-    if (await confirmDeletion(t('board.comments.deleteTitle'), t('board.comments.deleteMessage'))) {
+  const deleteAction = useToastAction(async (comment: PostComment) => {
+    const isConfirmed = await confirmDeletion({
+      title: t('board.comments.deleteTitle'),
+      message: t('board.comments.deleteMessage'),
+    });
+    if (isConfirmed) {
       await deleteComment(comment);
     }
   });
@@ -48,7 +51,7 @@ export function CommentSheets({
         label: t('common.delete'),
         icon: 'trash',
         tone: 'danger',
-        onPress: () => deleting.runAction(comment),
+        onPress: () => deleteAction.runAction(comment),
       },
     ];
   }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { Post } from '~/api/model/post';
+import { Byline } from '~/components/shared/Byline';
 import { LinkedText } from '~/components/shared/LinkedText';
 import { AppText } from '~/components/ui/AppText';
 import { Card } from '~/components/ui/Card';
 import { PendingBadge } from '~/components/ui/PendingBadge';
 
-import { Byline } from './Byline';
 import { PinnedBadge } from './PinnedBadge';
 
 export function PostContent({ post, isPending }: { post: Post; isPending: boolean }): ReactElement {

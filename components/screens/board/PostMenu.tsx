@@ -10,14 +10,13 @@ import { useToastAction } from '~/components/shared/useToastAction';
 import { ActionSheet, type SheetAction } from '~/components/ui/ActionSheet';
 import { IconButton } from '~/components/ui/IconButton';
 import { Spinner } from '~/components/ui/Spinner';
+import { useConfirmDeletion } from '~/components/ui/useConfirmDeletion';
 import { useToast } from '~/components/ui/useToast';
 import { useCallable } from '~/hooks/useCallable';
 import { useIsAdmin } from '~/hooks/useGroups';
 import { usePostMutations } from '~/hooks/usePosts';
 import { useIsOnline } from '~/hooks/useRuntime';
 import { useSession } from '~/hooks/useSession';
-
-import { useConfirmDeletion } from './useConfirmDeletion';
 
 export function PostMenu({ post }: { post: Post }): ReactElement {
   const { groupId, id: postId, title, pinned } = post;
@@ -33,13 +32,16 @@ export function PostMenu({ post }: { post: Post }): ReactElement {
   const { deletePost } = usePostMutations();
   const [isOpen, setIsOpen] = useState(false);
 
-  const pinning = useToastAction(async () => {
+  const pinAction = useToastAction(async () => {
     await pinPost({ groupId, postId, pinned: !pinned });
     showToast({ message: t(pinned ? 'board.post.unpinnedToast' : 'board.post.pinnedToast') });
   });
-  const deleting = useToastAction(async () => {
-    const message = t('board.post.deleteMessage', { title });
-    if (await confirmDeletion(t('board.post.deleteTitle'), message)) {
+  const deleteAction = useToastAction(async () => {
+    const isConfirmed = await confirmDeletion({
+      title: t('board.post.deleteTitle'),
+      message: t('board.post.deleteMessage', { title }),
+    });
+    if (isConfirmed) {
       navigation.goBack();
       await deletePost(post);
     }
@@ -51,7 +53,7 @@ export function PostMenu({ post }: { post: Post }): ReactElement {
       icon: 'pin',
       disabled: !isOnline,
       description: isOnline ? undefined : t('common.needsNetwork'),
-      onPress: pinning.runAction,
+      onPress: pinAction.runAction,
     },
     isAuthor && {
       label: t('common.edit'),
@@ -63,13 +65,13 @@ export function PostMenu({ post }: { post: Post }): ReactElement {
       label: t('common.delete'),
       icon: 'trash',
       tone: 'danger',
-      onPress: deleting.runAction,
+      onPress: deleteAction.runAction,
     },
   ]);
 
   return (
     <>
-      {pinning.isRunning ? (
+      {pinAction.isRunning ? (
         <View className="h-11 w-11 items-center justify-center">
           <Spinner />
         </View>

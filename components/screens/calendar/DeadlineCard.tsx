@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TaskCheckbox } from '~/components/shared/TaskCheckbox';
+import { TaskTitle } from '~/components/shared/TaskTitle';
 import { useMemberLookup } from '~/components/shared/useMemberLookup';
 import { useDateFormatter } from '~/hooks/useDateFormatter';
 import type { DueTask } from '~/lib/calendar/calendarEntries';
 
-import { TaskCheckbox } from '../tasks/TaskCheckbox';
-import { TaskTitle } from '../tasks/TaskTitle';
 import { EntryCardLayout } from './EntryCardLayout';
 
 interface DeadlineCardProps {
@@ -22,10 +22,10 @@ export const DeadlineCard = memo(function DeadlineCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatDate = useDateFormatter();
-  const lookUpMember = useMemberLookup(task.groupId);
+  const getMemberLabel = useMemberLookup(task.groupId);
   const deadline = t('calendar.deadlineAt', { time: formatDate(task.dueAt, 'time') });
   const assigneeName =
-    task.assigneeId === null ? t('tasks.assignee.none') : lookUpMember(task.assigneeId).name;
+    task.assigneeId === null ? t('tasks.assignee.none') : getMemberLabel(task.assigneeId).name;
 
   return (
     <EntryCardLayout

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CalendarEvent } from '~/api/model/event';
+import { GroupLabel } from '~/components/shared/GroupLabel';
 import { useMemberLookup } from '~/components/shared/useMemberLookup';
+import { useStartRecording } from '~/components/shared/useStartRecording';
 import { AppText } from '~/components/ui/AppText';
 import { Badge } from '~/components/ui/Badge';
 import { Button } from '~/components/ui/Button';
@@ -17,9 +19,6 @@ import { useDateFormatter } from '~/hooks/useDateFormatter';
 import { useNow } from '~/hooks/useNow';
 import { getEventStatus } from '~/lib/calendar/eventTimes';
 
-import { useStartRecording } from '../record/useStartRecording';
-import { GroupLabel } from '../tasks/GroupLabel';
-
 interface EventDetailsProps {
   event: CalendarEvent;
   isPending: boolean;
@@ -28,7 +27,7 @@ interface EventDetailsProps {
 export function EventDetails({ event, isPending }: EventDetailsProps): ReactElement {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
-  const lookUpMember = useMemberLookup(event.groupId);
+  const getMemberLabel = useMemberLookup(event.groupId);
   const status = getEventStatus(event, useNow());
   const { startRecording, isStarting } = useStartRecording(event.groupId);
 
@@ -59,7 +58,7 @@ export function EventDetails({ event, isPending }: EventDetailsProps): ReactElem
         <ListRow
           icon="person"
           title={t('calendar.detail.createdBy')}
-          value={lookUpMember(event.createdBy).name}
+          value={getMemberLabel(event.createdBy).name}
         />
       </ListCard>
       {event.note ? (

@@ -5,21 +5,19 @@ import { useTranslation } from 'react-i18next';
 import type { CalendarEvent } from '~/api/model/event';
 import { useToastAction } from '~/components/shared/useToastAction';
 import { IconButton } from '~/components/ui/IconButton';
-import { useConfirm } from '~/components/ui/useConfirm';
+import { useConfirmDeletion } from '~/components/ui/useConfirmDeletion';
 import { useEventMutations } from '~/hooks/useCalendar';
 
 /** The Edit and Delete buttons in the header of Event detail. */
 export function EventOwnerActions({ event }: { event: CalendarEvent }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { deleteEvent } = useEventMutations();
-  const deleting = useToastAction(async () => {
-    const isConfirmed = await confirm({
+  const deleteAction = useToastAction(async () => {
+    const isConfirmed = await confirmDeletion({
       title: t('calendar.detail.deleteTitle'),
       message: t('calendar.detail.deleteMessage', { title: event.title }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) {
       navigation.goBack();
@@ -36,7 +34,11 @@ export function EventOwnerActions({ event }: { event: CalendarEvent }): ReactEle
           navigation.navigate('EditEvent', { groupId: event.groupId, eventId: event.id })
         }
       />
-      <IconButton icon="trash" label={t('calendar.detail.delete')} onPress={deleting.runAction} />
+      <IconButton
+        icon="trash"
+        label={t('calendar.detail.delete')}
+        onPress={deleteAction.runAction}
+      />
     </>
   );
 }

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CalendarEvent } from '~/api/model/event';
+import { useStartRecording } from '~/components/shared/useStartRecording';
 import { AppText } from '~/components/ui/AppText';
 import { Icon } from '~/components/ui/Icon';
 import { PressableBox } from '~/components/ui/PressableBox';
 import { useIsLargeText } from '~/components/ui/theme/useIsLargeText';
-
-import { useStartRecording } from '../record/useStartRecording';
 
 /** With large text it shows only its icon, which leaves the card's width to the title. */
 export function RecordEventButton({ event }: { event: CalendarEvent }): ReactElement {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CategoryKind } from '~/api/model/classification';
+import { formatTagLabel } from '~/components/shared/formatTagLabel';
 import { useToastAction } from '~/components/shared/useToastAction';
 import { ColorDot } from '~/components/ui/ColorDot';
 import { Icon } from '~/components/ui/Icon';
@@ -9,9 +10,8 @@ import { IconButton } from '~/components/ui/IconButton';
 import { ListRow } from '~/components/ui/ListRow';
 import { Spinner } from '~/components/ui/Spinner';
 import { getCategoryColor } from '~/components/ui/theme/tokens';
-import { useConfirm } from '~/components/ui/useConfirm';
+import { useConfirmDeletion } from '~/components/ui/useConfirmDeletion';
 
-import { formatTagLabel } from './formatTagLabel';
 import { useUpdateClassification } from './useUpdateClassification';
 
 export interface Category {
@@ -35,29 +35,27 @@ export function CategoryRow({
   onRename,
 }: CategoryRowProps): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const deletion = useToastAction(useUpdateClassification(groupId));
+  const confirmDeletion = useConfirmDeletion();
+  const deleteAction = useToastAction(useUpdateClassification(groupId));
   const contentProps =
     kind === 'project'
       ? { title: name, leading: <ColorDot color={getCategoryColor(id)} /> }
       : { title: formatTagLabel({ label: name }) };
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await confirmDeletion({
       title: t(`classification.${kind}.deleteTitle`, { name }),
       message: t(`classification.${kind}.deleteMessage`),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.runAction({ action: 'delete', kind, id });
+      deleteAction.runAction({ action: 'delete', kind, id });
     }
   }
 
   if (!canEdit) {
     return <ListRow {...contentProps} />;
   }
-  if (deletion.isRunning) {
+  if (deleteAction.isRunning) {
     return <ListRow {...contentProps} trailing={<Spinner />} />;
   }
   return (
@@ -72,7 +70,7 @@ export function CategoryRow({
           iconSize={19}
           color="muted"
           label={t('classification.deleteLabel', { name })}
-          onPress={() => void confirmDeletion()}
+          onPress={() => void requestDeletion()}
           className="-mr-3"
         />
       }

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import { classifyDocumentCallable } from '~/api/model/classification';
 import type { GroupDocument } from '~/api/model/document';
+import { formatTagLabel } from '~/components/shared/formatTagLabel';
+import { ProjectSheet } from '~/components/shared/ProjectSheet';
 import { useToastAction } from '~/components/shared/useToastAction';
 import { Card } from '~/components/ui/Card';
 import { Chip } from '~/components/ui/Chip';
@@ -16,8 +18,6 @@ import { useIsLocalOnly } from '~/hooks/useLocalRecordings';
 import { useIsOnline } from '~/hooks/useRuntime';
 
 import { DocumentTagSheet } from './DocumentTagSheet';
-import { formatTagLabel } from './formatTagLabel';
-import { ProjectSheet } from './ProjectSheet';
 
 type SheetName = 'project' | 'tags';
 
@@ -35,7 +35,7 @@ export function DocumentClassification({
   const { project, tags } = useDocumentClassification(document);
   const classifyDocument = useCallable(classifyDocumentCallable);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
-  const projectChange = useToastAction((projectId: string | null) =>
+  const setProjectAction = useToastAction((projectId: string | null) =>
     classifyDocument({ groupId, documentId, change: { action: 'setProject', projectId } })
   );
   const projectName = project?.name ?? t('classification.document.noProject');
@@ -60,7 +60,7 @@ export function DocumentClassification({
           aria-label={t('classification.document.projectLabel', { name: projectName })}
           dotColor={project && getCategoryColor(project.id)}
           trailingIcon="chevron-down"
-          disabled={projectChange.isRunning}
+          disabled={setProjectAction.isRunning}
           onPress={() => openSheet('project')}
         />
         {tags.map((tag) => (
@@ -79,7 +79,7 @@ export function DocumentClassification({
         isVisible={sheetName === 'project'}
         value={project?.id ?? null}
         nullLabel={t('classification.document.noProject')}
-        onSelect={projectChange.runAction}
+        onSelect={setProjectAction.runAction}
         onClose={() => setSheetName(null)}
       />
       <DocumentTagSheet

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { classifyDocumentCallable } from '~/api/model/classification';
 import type { GroupDocument } from '~/api/model/document';
 import { LIMITS } from '~/api/model/limits';
+import { ClassificationLink } from '~/components/shared/ClassificationLink';
+import { formatTagLabel } from '~/components/shared/formatTagLabel';
 import { useToastAction } from '~/components/shared/useToastAction';
 import { BottomSheet } from '~/components/ui/BottomSheet';
 import { Button } from '~/components/ui/Button';
@@ -14,9 +16,6 @@ import { ListRow } from '~/components/ui/ListRow';
 import { OptionRow } from '~/components/ui/OptionRow';
 import { useCallable } from '~/hooks/useCallable';
 import { useTags } from '~/hooks/useClassification';
-
-import { formatTagLabel } from './formatTagLabel';
-import { ManagementLink } from './ManagementLink';
 
 interface DocumentTagSheetProps {
   document: GroupDocument;
@@ -91,7 +90,7 @@ export function DocumentTagSheet({
         ))}
         {tags.length === 0 && <ListRow disabled title={t('classification.tag.empty')} />}
       </ListCard>
-      <ManagementLink groupId={groupId} onCloseSheet={onClose} />
+      <ClassificationLink groupId={groupId} onCloseSheet={onClose} />
     </BottomSheet>
   );
 }

@@ -20,14 +20,14 @@ function RemovableTerm({ groupId, term }: { groupId: string; term: string }): Re
   const { t } = useTranslation();
   const showToast = useToast();
   const updateClassification = useUpdateClassification(groupId);
-  const restoration = useToastAction(() =>
+  const restoreAction = useToastAction(() =>
     updateClassification({ ...EMPTY_CHANGE, addedTerms: [term] })
   );
-  const removal = useToastAction(async () => {
+  const removeAction = useToastAction(async () => {
     await updateClassification({ ...EMPTY_CHANGE, removedTerms: [term] });
     showToast({
       message: t('classification.vocabulary.removed', { term }),
-      action: { label: t('classification.vocabulary.undo'), onPress: restoration.runAction },
+      action: { label: t('classification.vocabulary.undo'), onPress: restoreAction.runAction },
     });
   });
 
@@ -36,8 +36,8 @@ function RemovableTerm({ groupId, term }: { groupId: string; term: string }): Re
       label={term}
       aria-label={t('classification.deleteLabel', { name: term })}
       trailingIcon="close"
-      disabled={removal.isRunning}
-      onPress={removal.runAction}
+      disabled={removeAction.isRunning}
+      onPress={removeAction.runAction}
     />
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { GroupDocument } from '~/api/model/document';
+import { ProcessingProgress } from '~/components/shared/ProcessingProgress';
 import { TEMPLATE_ICONS } from '~/components/shared/templateIcons';
 import { AppText } from '~/components/ui/AppText';
 import { Card } from '~/components/ui/Card';
@@ -16,7 +17,6 @@ import { useIsLocalOnly } from '~/hooks/useLocalRecordings';
 import type { TaskTally } from '~/lib/documents/countTasksByDocument';
 
 import { useDurationFormatter } from '../documentDetail/useDurationFormatter';
-import { ProcessingProgress } from '../record/ProcessingProgress';
 import { DocumentCardFooter } from './DocumentCardFooter';
 
 interface DocumentCardProps {

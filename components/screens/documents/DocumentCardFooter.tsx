@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { GroupDocument } from '~/api/model/document';
+import { formatTagLabel } from '~/components/shared/formatTagLabel';
 import { AppText } from '~/components/ui/AppText';
 import { Chip } from '~/components/ui/Chip';
 import { Icon } from '~/components/ui/Icon';
 import { getCategoryColor } from '~/components/ui/theme/tokens';
 import { useDocumentClassification } from '~/hooks/useClassification';
 import type { TaskTally } from '~/lib/documents/countTasksByDocument';
-
-import { formatTagLabel } from '../classification/formatTagLabel';
 
 const MAX_VISIBLE_TAG_COUNT = 2;
 

@@ -2,15 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ClassificationLink } from '~/components/shared/ClassificationLink';
+import { formatTagLabel } from '~/components/shared/formatTagLabel';
+import { ProjectSheet } from '~/components/shared/ProjectSheet';
 import { Chip } from '~/components/ui/Chip';
 import { ChipRow } from '~/components/ui/ChipRow';
 import { OptionSheet } from '~/components/ui/OptionSheet';
 import { useTags } from '~/hooks/useClassification';
 import { DATE_PRESETS, type DatePreset } from '~/lib/documents/dateFilter';
 
-import { formatTagLabel } from '../classification/formatTagLabel';
-import { ManagementLink } from '../classification/ManagementLink';
-import { ProjectSheet } from '../classification/ProjectSheet';
 import { DayRangeSheet } from './DayRangeSheet';
 import { FILTER_NAMES, type FilterControls, type FilterName } from './useDocumentFilter';
 
@@ -105,7 +105,7 @@ export function FilterChips({
         value={null}
         onSelect={(tag) => updateSelection({ tag })}
         onClose={closeSheet}
-        footer={<ManagementLink groupId={groupId} onCloseSheet={closeSheet} />}
+        footer={<ClassificationLink groupId={groupId} onCloseSheet={closeSheet} />}
       />
     </>
   );

@@ -2,11 +2,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DocumentFilter } from '~/api/model/classification';
+import { formatTagLabel } from '~/components/shared/formatTagLabel';
 import { useProjects, useTags } from '~/hooks/useClassification';
 import { useDateFormatter } from '~/hooks/useDateFormatter';
 import { type DateFilter, getDateRange } from '~/lib/documents/dateFilter';
+import { isFilterActive } from '~/lib/documents/isFilterActive';
 
-import { formatTagLabel } from '../classification/formatTagLabel';
 import { useToday } from './useToday';
 
 export const FILTER_NAMES = ['project', 'date', 'tag'] as const;
@@ -66,7 +67,7 @@ export function useDocumentFilter(groupId: string): FilterControls {
   return {
     filter,
     labels: { project: project?.name, date: dateLabel, tag: tagLabel },
-    isFiltered: Object.values(filter).some((value) => value !== null),
+    isFiltered: isFilterActive(filter),
     updateSelection: (changes) => setSelection((current) => ({ ...current, ...changes })),
     clearSelection: () => setSelection(EMPTY_SELECTION),
   };

@@ -1,10 +1,9 @@
 import { startOfDay } from 'date-fns';
-import { useMemo } from 'react';
 
 import { useNow } from '~/hooks/useNow';
+import { useStableValue } from '~/hooks/useStableValue';
 
 /** Returns the start of the current day. Its identity changes only at midnight. */
 export function useToday(): Date {
-  const todayMs = startOfDay(useNow()).getTime();
-  return useMemo(() => new Date(todayMs), [todayMs]);
+  return useStableValue(startOfDay(useNow()));
 }

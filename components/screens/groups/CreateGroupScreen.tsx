@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { createGroupCallable, groupInputSchema, groupTypeSchema } from '~/api/model/group';
+import { GROUP_TYPE_ICONS } from '~/components/shared/groupTypeIcons';
 import { NetworkRequiredNotice } from '~/components/shared/NetworkRequiredNotice';
 import { useDiscardGuard } from '~/components/shared/useDiscardGuard';
 import { FormScreen } from '~/components/ui/FormScreen';
@@ -15,8 +16,6 @@ import { useGeneratedId } from '~/hooks/useGeneratedId';
 import { useIsOnline } from '~/hooks/useRuntime';
 import { useValidatedForm } from '~/hooks/useValidatedForm';
 import type { ScreenProps } from '~/navigation/routes';
-
-import { GROUP_TYPE_ICONS } from './groupTypeIcons';
 
 export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>): ReactElement {
   const { t } = useTranslation();

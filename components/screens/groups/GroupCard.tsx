@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Group } from '~/api/model/group';
+import { GROUP_TYPE_ICONS } from '~/components/shared/groupTypeIcons';
 import { AppText } from '~/components/ui/AppText';
 import { Card } from '~/components/ui/Card';
 import { CountBadge } from '~/components/ui/CountBadge';
@@ -10,8 +11,6 @@ import { Icon } from '~/components/ui/Icon';
 import { IconTile } from '~/components/ui/IconTile';
 import { useIsLargeText } from '~/components/ui/theme/useIsLargeText';
 import { useUnreadCounts } from '~/hooks/useUnreadCounts';
-
-import { GROUP_TYPE_ICONS } from './groupTypeIcons';
 
 interface GroupCardProps {
   group: Group;

@@ -20,19 +20,19 @@ export function JoinGroupScreen({ navigation, route }: ScreenProps<'JoinGroup'>)
   const inviteCode = typedCode ?? inviteCodeSchema.safeParse(route.params?.inviteCode).data ?? '';
   const isComplete = inviteCode.length === INVITE_CODE_LENGTH;
 
-  const joining = useAction(async () => {
+  const joinAction = useAction(async () => {
     navigation.replace('GroupHome', await joinGroup({ inviteCode }));
   });
   const errorMessage =
-    joining.error?.code === 'limit-exceeded' ? t('groups.join.full') : joining.errorMessage;
+    joinAction.error?.code === 'limit-exceeded' ? t('groups.join.full') : joinAction.errorMessage;
 
   return (
     <FormScreen
       title={t('groups.join.header')}
       onClose={() => navigation.goBack()}
       submitLabel={t('groups.join.submit')}
-      onSubmit={joining.runAction}
-      isSubmitting={joining.isRunning}
+      onSubmit={joinAction.runAction}
+      isSubmitting={joinAction.isRunning}
       isSubmitDisabled={!isOnline || !isComplete}>
       <NetworkRequiredNotice />
       <FormIntroduction

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { type Group, groupNameSchema } from '~/api/model/group';
 import { renameGroupCallable } from '~/api/model/membership';
+import { GROUP_TYPE_ICONS } from '~/components/shared/groupTypeIcons';
 import { AppText } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
 import { Card } from '~/components/ui/Card';
@@ -14,8 +15,6 @@ import { useDateFormatter } from '~/hooks/useDateFormatter';
 import { useErrorMessage } from '~/hooks/useErrorMessage';
 import { useIsAdmin } from '~/hooks/useGroups';
 import { useIsOnline } from '~/hooks/useRuntime';
-
-import { GROUP_TYPE_ICONS } from '../groups/groupTypeIcons';
 
 export function GroupProfileCard({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();

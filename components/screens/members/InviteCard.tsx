@@ -24,7 +24,7 @@ export function InviteCard({ group, inviteCode }: InviteCardProps): ReactElement
   const isOnline = useIsOnline();
   const copyText = useCopyText();
   const url = createInviteUrl(inviteCode);
-  const share = useToastAction(() =>
+  const shareAction = useToastAction(() =>
     sharing.shareText(t('members.invite.message', { groupName: group.name, inviteCode, url }))
   );
 
@@ -45,7 +45,11 @@ export function InviteCard({ group, inviteCode }: InviteCardProps): ReactElement
       <AppText variant="caption" color="muted" className="text-center">
         {t('members.invite.description')}
       </AppText>
-      <Button icon="share-outline" label={t('members.invite.share')} onPress={share.runAction} />
+      <Button
+        icon="share-outline"
+        label={t('members.invite.share')}
+        onPress={shareAction.runAction}
+      />
       <View className="gap-1">
         <View className="flex-row flex-wrap gap-2">
           <Button

@@ -15,7 +15,7 @@ export function RotateCodeButton({ groupId }: { groupId: string }): ReactElement
   const confirm = useConfirm();
   const showToast = useToast();
   const rotateInviteCode = useCallable(rotateInviteCodeCallable);
-  const rotation = useToastAction(async () => {
+  const rotateAction = useToastAction(async () => {
     await rotateInviteCode({ groupId });
     showToast({ message: t('members.rotate.done'), tone: 'success' });
   });
@@ -27,7 +27,7 @@ export function RotateCodeButton({ groupId }: { groupId: string }): ReactElement
       confirmLabel: t('members.rotate.confirm'),
     });
     if (isConfirmed) {
-      rotation.runAction();
+      rotateAction.runAction();
     }
   }
 
@@ -37,7 +37,7 @@ export function RotateCodeButton({ groupId }: { groupId: string }): ReactElement
       icon="refresh"
       label={t('members.rotate.title')}
       disabled={!isOnline}
-      isLoading={rotation.isRunning}
+      isLoading={rotateAction.isRunning}
       onPress={() => void confirmRotation()}
     />
   );

@@ -22,13 +22,13 @@ export function useMemberActions(): MemberActions {
   const setMemberRole = useCallable(setMemberRoleCallable);
   const removeMember = useCallable(removeMemberCallable);
   const [lastMemberId, setLastMemberId] = useState<string | null>(null);
-  const update = useToastAction((memberId: string, sendChange: () => Promise<void>) => {
+  const updateAction = useToastAction((memberId: string, sendChange: () => Promise<void>) => {
     setLastMemberId(memberId);
     return sendChange();
   });
 
   return {
-    updatingMemberId: update.isRunning ? lastMemberId : null,
+    updatingMemberId: updateAction.isRunning ? lastMemberId : null,
 
     async confirmRoleChange({ groupId, userId: memberId, displayName: name, role }) {
       const change = role === 'admin' ? 'demote' : 'promote';
@@ -39,7 +39,9 @@ export function useMemberActions(): MemberActions {
         confirmLabel: t(`members.${change}.confirm`),
       });
       if (isConfirmed) {
-        update.runAction(memberId, () => setMemberRole({ groupId, memberId, role: nextRole }));
+        updateAction.runAction(memberId, () =>
+          setMemberRole({ groupId, memberId, role: nextRole })
+        );
       }
     },
 
@@ -51,7 +53,7 @@ export function useMemberActions(): MemberActions {
         isDestructive: true,
       });
       if (isConfirmed) {
-        update.runAction(memberId, async () => {
+        updateAction.runAction(memberId, async () => {
           await removeMember({ groupId, memberId });
           showToast({ message: t('members.remove.done', { name }), tone: 'success' });
         });

@@ -35,11 +35,11 @@ export function NotificationRow({ record, onPress }: NotificationRowProps): Reac
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
   const isLargeText = useIsLargeText();
-  const findMember = useMemberLookup(groupId);
+  const getMemberLabel = useMemberLookup(groupId);
   const { data: group } = useGroup(groupId);
 
   const headlineKey = kind === 'taskAssigned' && actorId === null ? 'taskExtracted' : kind;
-  const headline = t(`notifications.kinds.${headlineKey}`, { name: findMember(actorId).name });
+  const headline = t(`notifications.kinds.${headlineKey}`, { name: getMemberLabel(actorId).name });
   const title = record.subjectTitle || t('documentDetail.untitled');
   const dateText =
     subjectDate &&

@@ -21,7 +21,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const { t } = useTranslation();
   const result = useNotifications();
   const hasUnread = useUnreadNotifications().length > 0;
-  const marking = useToastAction(useMarkNotificationsRead());
+  const markReadAction = useToastAction(useMarkNotificationsRead());
 
   return (
     <Screen>
@@ -32,7 +32,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
             <IconButton
               icon="checkmark-done"
               label={t('notifications.markAllRead')}
-              onPress={() => marking.runAction(null)}
+              onPress={() => markReadAction.runAction(null)}
             />
           )
         }

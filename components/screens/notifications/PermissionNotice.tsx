@@ -19,16 +19,16 @@ export function PermissionNotice({
   const { t } = useTranslation();
   const { localNotifications, openSystemSettings } = useServices();
   const permission = useNotificationPermission();
-  const requesting = useToastAction(() => localNotifications.requestPermission());
-  const openingSettings = useToastAction(openSystemSettings);
+  const requestPermissionAction = useToastAction(() => localNotifications.requestPermission());
+  const openSettingsAction = useToastAction(openSystemSettings);
 
   if (permission === undefined || permission === 'granted') {
     return null;
   }
   const action =
     permission === 'denied'
-      ? { label: t('common.openSettings'), onPress: openingSettings.runAction }
-      : { label: t('notifications.permission.turnOn'), onPress: requesting.runAction };
+      ? { label: t('common.openSettings'), onPress: openSettingsAction.runAction }
+      : { label: t('notifications.permission.turnOn'), onPress: requestPermissionAction.runAction };
   return (
     <InlineNotice
       tone="info"

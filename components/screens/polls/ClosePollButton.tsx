@@ -13,7 +13,7 @@ export function ClosePollButton({ groupId, pollId }: PollKey): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
-  const closing = useToastAction(useCallable(closePollCallable));
+  const closeAction = useToastAction(useCallable(closePollCallable));
 
   async function confirmClosing(): Promise<void> {
     const isConfirmed = await confirm({
@@ -22,7 +22,7 @@ export function ClosePollButton({ groupId, pollId }: PollKey): ReactElement {
       confirmLabel: t('board.poll.closeConfirm'),
     });
     if (isConfirmed) {
-      closing.runAction({ groupId, pollId });
+      closeAction.runAction({ groupId, pollId });
     }
   }
 
@@ -32,7 +32,7 @@ export function ClosePollButton({ groupId, pollId }: PollKey): ReactElement {
         variant="secondary"
         icon="lock-closed-outline"
         label={t('board.poll.close')}
-        isLoading={closing.isRunning}
+        isLoading={closeAction.isRunning}
         disabled={!isOnline}
         onPress={() => void confirmClosing()}
       />

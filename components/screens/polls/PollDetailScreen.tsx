@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Poll } from '~/api/model/poll';
+import { Byline } from '~/components/shared/Byline';
 import { QueryView } from '~/components/shared/QueryView';
 import { StackHeader } from '~/components/shared/StackHeader';
 import { AppText } from '~/components/ui/AppText';
@@ -14,7 +15,6 @@ import { useIsPollClosed, usePoll } from '~/hooks/usePolls';
 import { useSession } from '~/hooks/useSession';
 import type { ScreenProps } from '~/navigation/routes';
 
-import { Byline } from '../board/Byline';
 import { ClosePollButton } from './ClosePollButton';
 import { DeletePollButton } from './DeletePollButton';
 import { PollOptions } from './PollOptions';

@@ -14,7 +14,7 @@ import { tallyVotes } from '~/lib/board/polls';
 /** The members who chose each option. */
 export function VoterList({ poll }: { poll: Poll }): ReactElement | null {
   const { t } = useTranslation();
-  const findMember = useMemberLookup(poll.groupId);
+  const getMemberLabel = useMemberLookup(poll.groupId);
   const { data: votes = [] } = useVotes(poll);
   const results = tallyVotes(poll.options, votes).filter(({ voterIds }) => voterIds.length > 0);
 
@@ -29,7 +29,7 @@ export function VoterList({ poll }: { poll: Poll }): ReactElement | null {
           <View key={label} testID="option-voters" className="gap-2 py-3.5">
             <AppText weight="semibold">{label}</AppText>
             <View className="flex-row flex-wrap gap-x-4 gap-y-2">
-              {voterIds.map(findMember).map((voter, index) => (
+              {voterIds.map(getMemberLabel).map((voter, index) => (
                 <View key={index} className="max-w-full flex-row items-center gap-1.5">
                   <Avatar {...voter} size={24} />
                   <AppText variant="caption" className="shrink">

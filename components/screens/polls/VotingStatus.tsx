@@ -2,12 +2,11 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QueryErrorNotice } from '~/components/shared/QueryErrorNotice';
 import { AppText } from '~/components/ui/AppText';
-import { InlineNotice } from '~/components/ui/InlineNotice';
 import { useMembers } from '~/hooks/useGroups';
 import type { Voting } from '~/hooks/usePolls';
 import { useIsOnline } from '~/hooks/useRuntime';
-import { useSession } from '~/hooks/useSession';
 import { countEligibleVoters } from '~/lib/board/polls';
 
 interface VotingStatusProps {
@@ -26,7 +25,6 @@ export function VotingStatus({
 }: VotingStatusProps): ReactElement {
   const { votes, error, isSending, selectedIndexes } = voting;
   const { t } = useTranslation();
-  const { queryCache } = useSession();
   const isOnline = useIsOnline();
   const { data: members = [] } = useMembers(groupId);
 
@@ -58,8 +56,7 @@ export function VotingStatus({
   }
 
   if (error) {
-    const action = { label: t('common.retry'), onPress: () => queryCache.retryFailedQueries() };
-    return <InlineNotice tone="error" message={t(`errors.${error.code}`)} action={action} />;
+    return <QueryErrorNotice error={error} />;
   }
   return (
     <AppText variant="caption" color="muted">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MediaKey } from '~/api/model/recording';
+import { useProgressText } from '~/components/shared/useProgressText';
 import { useToastAction } from '~/components/shared/useToastAction';
 import { AppText } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
@@ -14,8 +15,6 @@ import { useAnnouncement } from '~/components/ui/useAnnouncement';
 import { useExportAudio } from '~/hooks/useLocalRecordings';
 import { useRecordingProgress, useRetryRecording } from '~/hooks/useRecordingProgress';
 import { getStepStatus, type StepStatus } from '~/recording/getRecordingProgress';
-
-import { useProgressText } from './useProgressText';
 
 const STATUS_ICONS: Record<StepStatus, { name: IconName; color: ColorToken }> = {
   complete: { name: 'checkmark-circle', color: 'success' },
@@ -57,8 +56,8 @@ export function ProcessingCard({ groupId, recordingId }: MediaKey): ReactElement
   const { t } = useTranslation();
   const progress = useRecordingProgress(groupId, recordingId);
   const text = useProgressText(progress);
-  const retry = useToastAction(useRetryRecording(groupId, recordingId));
-  const exportAudio = useToastAction(useExportAudio());
+  const retryAction = useToastAction(useRetryRecording(groupId, recordingId));
+  const exportAction = useToastAction(useExportAudio());
   useAnnouncement(text?.status);
   if (!progress || !text) {
     return null;
@@ -95,8 +94,8 @@ export function ProcessingCard({ groupId, recordingId }: MediaKey): ReactElement
           variant="tinted"
           icon="refresh"
           label={t('common.retry')}
-          isLoading={retry.isRunning}
-          onPress={() => retry.runAction(progress)}
+          isLoading={retryAction.isRunning}
+          onPress={() => retryAction.runAction(progress)}
         />
       )}
       {error && localRecording && (
@@ -105,8 +104,8 @@ export function ProcessingCard({ groupId, recordingId }: MediaKey): ReactElement
           variant="secondary"
           icon="share-outline"
           label={t('record.exportAudio')}
-          isLoading={exportAudio.isRunning}
-          onPress={() => exportAudio.runAction(localRecording)}
+          isLoading={exportAction.isRunning}
+          onPress={() => exportAction.runAction(localRecording)}
         />
       )}
     </Card>

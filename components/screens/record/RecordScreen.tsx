@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RecordingOptionsFields } from '~/components/shared/RecordingOptionsFields';
+import { useStartRecording } from '~/components/shared/useStartRecording';
 import { AppText } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
 import { ListSkeleton } from '~/components/ui/ListSkeleton';
@@ -13,9 +15,6 @@ import { useIsLargeText } from '~/components/ui/theme/useIsLargeText';
 import { useIsRecording } from '~/hooks/useRecorder';
 import { useRecordingOptions } from '~/hooks/useRecordingOptions';
 import type { GroupTabProps } from '~/navigation/routes';
-
-import { RecordingOptionsFields } from './RecordingOptionsFields';
-import { useStartRecording } from './useStartRecording';
 
 export function RecordScreen({ groupId }: GroupTabProps): ReactElement {
   const { t } = useTranslation();

@@ -25,18 +25,18 @@ export function RecorderControls({ isCapturing }: { isCapturing: boolean }): Rea
   const showToast = useToast();
   const recorder = useRecorder();
 
-  const addBookmark = useToastAction(async () => {
+  const bookmarkAction = useToastAction(async () => {
     triggerHaptic('selection');
     await recorder.addBookmark();
   });
-  const stopRecording = useToastAction(async () => {
+  const stopAction = useToastAction(async () => {
     if (await recorder.stopRecording()) {
       triggerHaptic('success');
     } else {
       showToast({ message: t('record.recorder.empty') });
     }
   });
-  const togglePause = useToastAction(async () => {
+  const togglePauseAction = useToastAction(async () => {
     if (isCapturing) {
       await recorder.pauseRecording();
     } else if (!(await recorder.resumeRecording())) {
@@ -49,20 +49,20 @@ export function RecorderControls({ isCapturing }: { isCapturing: boolean }): Rea
       <LabeledButton
         icon="bookmark"
         label={t('record.recorder.bookmark')}
-        onPress={addBookmark.runAction}
+        onPress={bookmarkAction.runAction}
       />
       <LabeledButton
         icon="stop"
         label={t('record.recorder.stop')}
         variant="primary"
         size={84}
-        isLoading={stopRecording.isRunning}
-        onPress={stopRecording.runAction}
+        isLoading={stopAction.isRunning}
+        onPress={stopAction.runAction}
       />
       <LabeledButton
         icon={isCapturing ? 'pause' : 'mic'}
         label={t(isCapturing ? 'record.recorder.pause' : 'record.recorder.resume')}
-        onPress={togglePause.runAction}
+        onPress={togglePauseAction.runAction}
       />
     </View>
   );

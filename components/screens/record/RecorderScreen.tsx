@@ -93,7 +93,7 @@ export function RecorderScreen({ navigation }: ScreenProps<'Recorder'>): ReactEl
     }
   }, [navigation, shouldLeave, stoppedRecording]);
 
-  const confirmDiscard = useToastAction(async () => {
+  const discardAction = useToastAction(async () => {
     const isConfirmed = await confirm({
       title: t('record.discard.title'),
       message: t('record.discard.message'),
@@ -119,7 +119,7 @@ export function RecorderScreen({ navigation }: ScreenProps<'Recorder'>): ReactEl
             icon="trash-outline"
             color="muted"
             label={t('record.discard.action')}
-            onPress={confirmDiscard.runAction}
+            onPress={discardAction.runAction}
           />
         }
       />

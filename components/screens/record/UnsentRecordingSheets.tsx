@@ -5,7 +5,7 @@ import { useToastAction } from '~/components/shared/useToastAction';
 import { ActionSheet } from '~/components/ui/ActionSheet';
 import { InlineNotice } from '~/components/ui/InlineNotice';
 import { OptionSheet } from '~/components/ui/OptionSheet';
-import { useConfirm } from '~/components/ui/useConfirm';
+import { useConfirmDeletion } from '~/components/ui/useConfirmDeletion';
 import { useToast } from '~/components/ui/useToast';
 import { useGroups } from '~/hooks/useGroups';
 import { useExportAudio } from '~/hooks/useLocalRecordings';
@@ -25,23 +25,21 @@ export function UnsentRecordingSheets({
   onClose,
 }: UnsentRecordingSheetsProps): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const showToast = useToast();
   const { uploadQueue, deleteRecording } = useSession().recording;
   const { data: groups = [] } = useGroups();
   const [isChoosingGroup, setIsChoosingGroup] = useState(false);
 
-  const exportAudio = useToastAction(useExportAudio());
-  const moveToGroup = useToastAction(async (groupId: string) => {
+  const exportAction = useToastAction(useExportAudio());
+  const moveAction = useToastAction(async (groupId: string) => {
     await uploadQueue.moveRecording(recording.id, groupId);
     showToast({ message: t('record.unsent.moved'), tone: 'success' });
   });
-  const confirmDeletion = useToastAction(async () => {
-    const isConfirmed = await confirm({
+  const deleteAction = useToastAction(async () => {
+    const isConfirmed = await confirmDeletion({
       title: t('record.unsent.deleteTitle'),
       message: t('record.unsent.deleteMessage', { title: recording.documentTitle }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) {
       await deleteRecording(recording.id);
@@ -65,13 +63,13 @@ export function UnsentRecordingSheets({
           {
             label: t('record.exportAudio'),
             icon: 'share-outline',
-            onPress: () => exportAudio.runAction(recording),
+            onPress: () => exportAction.runAction(recording),
           },
           {
             label: t('common.delete'),
             icon: 'trash',
             tone: 'danger',
-            onPress: confirmDeletion.runAction,
+            onPress: deleteAction.runAction,
           },
         ]}
       />
@@ -80,7 +78,7 @@ export function UnsentRecordingSheets({
         title={t('record.unsent.move')}
         options={groups.map(({ id, name }) => ({ value: id, label: name }))}
         value={undefined}
-        onSelect={moveToGroup.runAction}
+        onSelect={moveAction.runAction}
         onClose={() => setIsChoosingGroup(false)}
         footer={<InlineNotice tone="info" message={t('record.unsent.moveHint')} />}
       />

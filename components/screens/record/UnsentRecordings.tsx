@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ProcessingProgress } from '~/components/shared/ProcessingProgress';
 import { AppText } from '~/components/ui/AppText';
 import { Card } from '~/components/ui/Card';
 import { Icon } from '~/components/ui/Icon';
@@ -13,7 +15,6 @@ import { useLocalRecordings } from '~/hooks/useLocalRecordings';
 import { formatClockTime } from '~/lib/time/clockTime';
 import { isUnsent, type LocalRecording } from '~/recording/localRecording';
 
-import { ProcessingProgress } from './ProcessingProgress';
 import { UnsentRecordingSheets } from './UnsentRecordingSheets';
 
 function UnsentRecordingCard({ recording }: { recording: LocalRecording }): ReactElement {
@@ -42,7 +43,7 @@ function UnsentRecordingCard({ recording }: { recording: LocalRecording }): Reac
               {documentTitle}
             </AppText>
             <AppText variant="caption" color="muted" numberOfLines={1}>
-              {[formatClockTime(durationSec * 1000), groupName].filter(Boolean).join(' · ')}
+              {compact([formatClockTime(durationSec * 1000), groupName]).join(' · ')}
             </AppText>
           </View>
           <Icon

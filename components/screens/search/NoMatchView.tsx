@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { DocumentFilter } from '~/api/model/classification';
 import { StateView } from '~/components/ui/StateView';
 import { useIsOnline } from '~/hooks/useRuntime';
+import { isFilterActive } from '~/lib/documents/isFilterActive';
 
 interface NoMatchViewProps {
   query: string;
@@ -14,7 +15,7 @@ interface NoMatchViewProps {
 export function NoMatchView({ query, filter, onClear }: NoMatchViewProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isFiltered = Object.values(filter).some((value) => value !== null);
+  const isFiltered = isFilterActive(filter);
   const advice = t(isFiltered ? 'search.noMatch.filtered' : 'search.noMatch.description');
 
   return (

@@ -9,7 +9,7 @@ import { Button } from '~/components/ui/Button';
 import { InlineNotice } from '~/components/ui/InlineNotice';
 import { Screen } from '~/components/ui/Screen';
 import { ScreenScrollView } from '~/components/ui/ScreenScrollView';
-import { useConfirm } from '~/components/ui/useConfirm';
+import { useConfirmDeletion } from '~/components/ui/useConfirmDeletion';
 import { useAction } from '~/hooks/useAction';
 import { useIsOnline } from '~/hooks/useRuntime';
 import { useSession } from '~/hooks/useSession';
@@ -27,18 +27,16 @@ export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const { email } = useSession();
   const isOnline = useIsOnline();
-  const confirm = useConfirm();
-  const deletion = useAction(useDeleteAccount());
+  const confirmDeletion = useConfirmDeletion();
+  const deleteAction = useAction(useDeleteAccount());
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await confirmDeletion({
       title: t('account.delete.question'),
       message: t('account.delete.message', { email }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.runAction();
+      deleteAction.runAction();
     }
   }
 
@@ -60,13 +58,15 @@ export function DeleteAccountScreen(): ReactElement {
         ))}
         <View className="mt-auto gap-3 pt-3">
           <NetworkRequiredNotice />
-          {deletion.errorMessage && <InlineNotice tone="error" message={deletion.errorMessage} />}
+          {deleteAction.errorMessage && (
+            <InlineNotice tone="error" message={deleteAction.errorMessage} />
+          )}
           <Button
             variant="danger"
             label={t('account.delete.title')}
             disabled={!isOnline}
-            isLoading={deletion.isRunning}
-            onPress={() => void confirmDeletion()}
+            isLoading={deleteAction.isRunning}
+            onPress={() => void requestDeletion()}
           />
         </View>
       </ScreenScrollView>

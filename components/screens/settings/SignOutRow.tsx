@@ -12,7 +12,7 @@ export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { unsentRecordingCount, unsentChangeCount, signOut } = useSignOut();
-  const signingOut = useToastAction(signOut);
+  const signOutAction = useToastAction(signOut);
 
   async function confirmSignOut(): Promise<void> {
     const paragraphs = compact([
@@ -28,7 +28,7 @@ export function SignOutRow(): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      signingOut.runAction();
+      signOutAction.runAction();
     }
   }
 
@@ -36,8 +36,8 @@ export function SignOutRow(): ReactElement {
     <ListRow
       icon="log-out"
       title={t('account.signOut.title')}
-      disabled={signingOut.isRunning}
-      trailing={signingOut.isRunning ? <Spinner /> : undefined}
+      disabled={signOutAction.isRunning}
+      trailing={signOutAction.isRunning ? <Spinner /> : undefined}
       onPress={() => void confirmSignOut()}
     />
   );

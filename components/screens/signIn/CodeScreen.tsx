@@ -19,8 +19,8 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<'Code'>): Re
   const [code, setCode] = useState('');
   const isComplete = code.length === SIGN_IN_CODE_LENGTH;
 
-  const verification = useAction((enteredCode: string) => submitCode(email, enteredCode));
-  const resending = useAction(async () => {
+  const verifyAction = useAction((enteredCode: string) => submitCode(email, enteredCode));
+  const resendAction = useAction(async () => {
     await requestCode(email);
     setCode('');
     showToast({ message: t('signIn.code.resent') });
@@ -29,7 +29,7 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<'Code'>): Re
   function updateCode(enteredCode: string): void {
     setCode(enteredCode);
     if (enteredCode !== code && enteredCode.length === SIGN_IN_CODE_LENGTH) {
-      verification.runAction(enteredCode);
+      verifyAction.runAction(enteredCode);
     }
   }
 
@@ -39,10 +39,10 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<'Code'>): Re
       closeIcon="chevron-back"
       onClose={() => navigation.goBack()}
       submitLabel={t('signIn.code.submit')}
-      onSubmit={() => verification.runAction(code)}
-      isSubmitting={verification.isRunning}
+      onSubmit={() => verifyAction.runAction(code)}
+      isSubmitting={verifyAction.isRunning}
       isSubmitDisabled={!isComplete}
-      errorMessage={resending.errorMessage}>
+      errorMessage={resendAction.errorMessage}>
       <FormIntroduction
         title={t('signIn.code.title')}
         description={t('signIn.code.description', { email, minutes: SIGN_IN_CODE_TTL_MINUTES })}
@@ -52,14 +52,14 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<'Code'>): Re
         cellCount={SIGN_IN_CODE_LENGTH}
         value={code}
         onChangeText={updateCode}
-        errorMessage={isComplete ? verification.errorMessage : undefined}
+        errorMessage={isComplete ? verifyAction.errorMessage : undefined}
         autoFocus
       />
       <Button
         variant="text"
         label={t('signIn.code.resend')}
-        isLoading={resending.isRunning}
-        onPress={resending.runAction}
+        isLoading={resendAction.isRunning}
+        onPress={resendAction.runAction}
       />
     </FormScreen>
   );

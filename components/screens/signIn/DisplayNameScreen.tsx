@@ -9,12 +9,12 @@ import { FormTextField } from '~/components/ui/FormTextField';
 import { useUpdateProfile } from '~/hooks/useProfile';
 import { useValidatedForm } from '~/hooks/useValidatedForm';
 
-const schema = z.object({ displayName: displayNameSchema });
+const nameFormSchema = z.object({ displayName: displayNameSchema });
 
 export function DisplayNameScreen(): ReactElement {
   const { t } = useTranslation();
   const { form, submitProps } = useValidatedForm({
-    schema,
+    schema: nameFormSchema,
     defaultValues: { displayName: '' },
     onSubmit: useUpdateProfile(),
   });

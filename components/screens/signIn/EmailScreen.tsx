@@ -10,13 +10,13 @@ import { useSignIn } from '~/hooks/useSignIn';
 import { useValidatedForm } from '~/hooks/useValidatedForm';
 import type { SignInScreenProps } from '~/navigation/routes';
 
-const schema = z.object({ email: emailSchema });
+const emailFormSchema = z.object({ email: emailSchema });
 
 export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactElement {
   const { t } = useTranslation();
   const { requestCode } = useSignIn();
   const { form, submitProps } = useValidatedForm({
-    schema,
+    schema: emailFormSchema,
     defaultValues: { email: '' },
     async onSubmit({ email }) {
       await requestCode(email);

@@ -15,7 +15,7 @@ import { DisplayNameScreen } from './DisplayNameScreen';
 export function ProfileGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
-  const signOut = useToastAction(useSignOut().signOut);
+  const signOutAction = useToastAction(useSignOut().signOut);
 
   if (profile.data) {
     return profile.data.displayName === null ? <DisplayNameScreen /> : children;
@@ -28,7 +28,7 @@ export function ProfileGate({ children }: PropsWithChildren): ReactNode {
           illustration="unavailable"
           title={t('signIn.deleted.title')}
           description={t('signIn.deleted.description')}
-          primaryAction={{ label: t('signIn.deleted.action'), onPress: signOut.runAction }}
+          primaryAction={{ label: t('signIn.deleted.action'), onPress: signOutAction.runAction }}
         />
       ) : (
         <QueryView result={profile}>{() => null}</QueryView>

@@ -22,8 +22,8 @@ export function RefusedChangeCard({ entry }: { entry: OutboxEntry }): ReactEleme
   const copyText = useCopyText();
   const userText = entry.mutation.getUserText(entry.payload);
 
-  const retrying = useToastAction(() => outbox.retryEntry(entry));
-  const discarding = useToastAction(async () => {
+  const retryAction = useToastAction(() => outbox.retryEntry(entry));
+  const discardAction = useToastAction(async () => {
     const isConfirmed = await confirm({
       title: t('sync.refused.discardTitle'),
       message: t('sync.refused.discardMessage'),
@@ -63,13 +63,13 @@ export function RefusedChangeCard({ entry }: { entry: OutboxEntry }): ReactEleme
               isCompact
               variant="danger"
               label={t('common.discard')}
-              onPress={discarding.runAction}
+              onPress={discardAction.runAction}
             />
             <Button
               isCompact
               variant="tinted"
               label={t('common.retry')}
-              onPress={retrying.runAction}
+              onPress={retryAction.runAction}
             />
           </>
         )}

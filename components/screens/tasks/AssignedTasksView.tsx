@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GROUP_TYPE_ICONS } from '~/components/shared/groupTypeIcons';
 import { QueryView } from '~/components/shared/QueryView';
 import { ActionSheet } from '~/components/ui/ActionSheet';
 import { FloatingAddButton } from '~/components/ui/FloatingAddButton';
@@ -10,7 +11,6 @@ import { StateView } from '~/components/ui/StateView';
 import { useGroups } from '~/hooks/useGroups';
 import { useAssignedTasks } from '~/hooks/useTasks';
 
-import { GROUP_TYPE_ICONS } from '../groups/groupTypeIcons';
 import { TaskList } from './TaskList';
 
 /** The user's tasks in all groups. */

@@ -35,7 +35,7 @@ export function AssigneeField({
   const { t } = useTranslation();
   const { userId } = useSession();
   const { data: members = [] } = useMembers(groupId);
-  const lookUpMember = useMemberLookup(groupId);
+  const getMemberLabel = useMemberLookup(groupId);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const label = t('tasks.assignee.label');
   const otherMemberIds = members.map((member) => member.userId).filter((id) => id !== userId);
@@ -44,7 +44,7 @@ export function AssigneeField({
     if (id === null) {
       return t('tasks.assignee.none');
     }
-    const { name } = lookUpMember(id);
+    const { name } = getMemberLabel(id);
     return id === userId ? t('tasks.assignee.self', { name }) : name;
   }
 
@@ -64,7 +64,7 @@ export function AssigneeField({
             assigneeId === null ? (
               <Icon name="person-circle-outline" size={26} color="muted" />
             ) : (
-              <Avatar {...lookUpMember(assigneeId)} size={26} />
+              <Avatar {...getMemberLabel(assigneeId)} size={26} />
             )
           }
           trailing={isSaving ? <Spinner /> : undefined}
@@ -77,7 +77,7 @@ export function AssigneeField({
         options={[userId, ...otherMemberIds, null].map((id) => ({
           value: id,
           label: getAssigneeName(id),
-          dotColor: lookUpMember(id).color,
+          dotColor: getMemberLabel(id).color,
         }))}
         value={assigneeId}
         onSelect={onChange}

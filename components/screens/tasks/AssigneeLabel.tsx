@@ -10,8 +10,8 @@ import { Icon } from '~/components/ui/Icon';
 
 export function AssigneeLabel({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
-  const lookUpMember = useMemberLookup(task.groupId);
-  const assignee = task.assigneeId === null ? null : lookUpMember(task.assigneeId);
+  const getMemberLabel = useMemberLookup(task.groupId);
+  const assignee = task.assigneeId === null ? null : getMemberLabel(task.assigneeId);
 
   return (
     <View className="max-w-full flex-row items-center gap-1.5">

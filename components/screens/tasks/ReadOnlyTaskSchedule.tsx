@@ -14,7 +14,7 @@ import { useDateFormatter } from '~/hooks/useDateFormatter';
 export function ReadOnlyTaskSchedule({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
-  const lookUpMember = useMemberLookup(task.groupId);
+  const getMemberLabel = useMemberLookup(task.groupId);
 
   return (
     <>
@@ -34,7 +34,7 @@ export function ReadOnlyTaskSchedule({ task }: { task: Task }): ReactElement {
       {task.assigneeId !== null && (
         <InlineNotice
           tone="info"
-          message={t('tasks.detail.readOnly', { name: lookUpMember(task.assigneeId).name })}
+          message={t('tasks.detail.readOnly', { name: getMemberLabel(task.assigneeId).name })}
         />
       )}
     </>

@@ -19,7 +19,7 @@ export function TaskAssignment({ task }: { task: Task }): ReactElement {
   const isOnline = useIsOnline();
   const isAdmin = useIsAdmin(task.groupId);
   const assignTask = useCallable(assignTaskCallable);
-  const assigning = useToastAction((assigneeId: string | null) =>
+  const assignAction = useToastAction((assigneeId: string | null) =>
     assignTask({
       groupId: task.groupId,
       taskId: task.id,
@@ -35,17 +35,17 @@ export function TaskAssignment({ task }: { task: Task }): ReactElement {
       <AssigneeField
         groupId={task.groupId}
         assigneeId={task.assigneeId}
-        onChange={assigning.runAction}
+        onChange={assignAction.runAction}
         isEditable={canReassign && isOnline}
-        isSaving={assigning.isRunning}
+        isSaving={assignAction.isRunning}
         notice={task.remindAt ? t('tasks.assignee.clearsReminder') : undefined}
       />
       {canTake && (
         <Button
           icon="hand-left"
           label={t('tasks.assignee.take')}
-          onPress={() => assigning.runAction(userId)}
-          isLoading={assigning.isRunning}
+          onPress={() => assignAction.runAction(userId)}
+          isLoading={assignAction.isRunning}
           disabled={!isOnline}
         />
       )}

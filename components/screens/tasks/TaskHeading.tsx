@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Task } from '~/api/model/task';
+import { GroupLabel } from '~/components/shared/GroupLabel';
+import { TaskCheckbox } from '~/components/shared/TaskCheckbox';
+import { TaskTitle } from '~/components/shared/TaskTitle';
 import { Badge } from '~/components/ui/Badge';
 import { Card } from '~/components/ui/Card';
 import { PendingBadge } from '~/components/ui/PendingBadge';
 import { useNow } from '~/hooks/useNow';
 import { isTaskOverdue } from '~/lib/tasks/taskSections';
-
-import { GroupLabel } from './GroupLabel';
-import { TaskCheckbox } from './TaskCheckbox';
-import { TaskTitle } from './TaskTitle';
 
 interface TaskHeadingProps {
   task: Task;

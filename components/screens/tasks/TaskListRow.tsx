@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Task } from '~/api/model/task';
+import { GroupLabel } from '~/components/shared/GroupLabel';
 import { Divider } from '~/components/ui/Divider';
 import { joinClassNames } from '~/components/ui/joinClassNames';
 import { type SwipeAction, SwipeRow } from '~/components/ui/SwipeRow';
 import { useSession } from '~/hooks/useSession';
 
 import { AssigneeLabel } from './AssigneeLabel';
-import { GroupLabel } from './GroupLabel';
 import { TaskRow } from './TaskRow';
 import { TaskSourceLink } from './TaskSourceLink';
 import { useDeleteTask } from './useDeleteTask';

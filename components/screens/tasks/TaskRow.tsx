@@ -3,12 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Task } from '~/api/model/task';
+import { TaskCheckbox } from '~/components/shared/TaskCheckbox';
+import { TaskTitle } from '~/components/shared/TaskTitle';
 import { PendingBadge } from '~/components/ui/PendingBadge';
 import { PressableBox } from '~/components/ui/PressableBox';
 
-import { TaskCheckbox } from './TaskCheckbox';
 import { TaskTimes } from './TaskTimes';
-import { TaskTitle } from './TaskTitle';
 
 interface TaskRowProps {
   task: Task;

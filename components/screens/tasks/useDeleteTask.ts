@@ -17,13 +17,13 @@ export function useDeleteTask(task: Task): () => void {
   const { t } = useTranslation();
   const { outbox } = useSession();
   const showToast = useToast();
-  const undoing = useToastAction((entryId: string) => outbox.discardEntries([entryId]));
-  const deleting = useToastAction(async () => {
+  const undoAction = useToastAction((entryId: string) => outbox.discardEntries([entryId]));
+  const deleteAction = useToastAction(async () => {
     const entryId = await outbox.enqueueDeferredMutation(deleteTaskMutation, task, DELETE_DELAY_MS);
     showToast({
       message: t('tasks.deleted'),
-      action: { label: t('tasks.undo'), onPress: () => undoing.runAction(entryId) },
+      action: { label: t('tasks.undo'), onPress: () => undoAction.runAction(entryId) },
     });
   });
-  return deleting.runAction;
+  return deleteAction.runAction;
 }

@@ -7,6 +7,7 @@ import type { RecordingOptions } from '~/api/model/recording';
 import { importDetailsSchema } from '~/api/model/transcriptImport';
 import { DateTimeField } from '~/components/shared/DateTimeField';
 import { NetworkRequiredNotice } from '~/components/shared/NetworkRequiredNotice';
+import { RecordingOptionsFields } from '~/components/shared/RecordingOptionsFields';
 import { useDiscardGuard } from '~/components/shared/useDiscardGuard';
 import { AppText } from '~/components/ui/AppText';
 import { FormScreen } from '~/components/ui/FormScreen';
@@ -16,7 +17,6 @@ import { useIsOnline } from '~/hooks/useRuntime';
 import { useValidatedForm } from '~/hooks/useValidatedForm';
 import type { ScreenProps } from '~/navigation/routes';
 
-import { RecordingOptionsFields } from '../record/RecordingOptionsFields';
 import { FileCard } from './FileCard';
 import { ImportIntroduction } from './ImportIntroduction';
 import { SupportedFormats } from './SupportedFormats';

@@ -29,7 +29,7 @@ export function useDocumentExport(
   const language = useLanguage();
   const showToast = useToast();
   const { sharing, pdfExporter } = useServices();
-  const getMember = useMemberLookup(document.groupId);
+  const getMemberLabel = useMemberLookup(document.groupId);
   const { project } = useDocumentClassification(document);
 
   function shareTextFile(text: string, extension: string, mimeType: string): Promise<void> {
@@ -46,7 +46,7 @@ export function useDocumentExport(
       projectName: project?.name,
       tasks: tasks.map((task) => ({
         ...task,
-        assigneeName: task.assigneeId && getMember(task.assigneeId).name,
+        assigneeName: task.assigneeId && getMemberLabel(task.assigneeId).name,
       })),
       segments,
       language,

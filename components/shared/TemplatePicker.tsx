@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type Template, templateSchema } from '~/api/model/template';
-import { TEMPLATE_ICONS } from '~/components/shared/templateIcons';
 import { AppText } from '~/components/ui/AppText';
 import { Icon, type IconName } from '~/components/ui/Icon';
 import { joinClassNames } from '~/components/ui/joinClassNames';
@@ -11,6 +10,8 @@ import { OptionTile } from '~/components/ui/OptionTile';
 import { OptionTileGrid } from '~/components/ui/OptionTileGrid';
 import { PressableBox } from '~/components/ui/PressableBox';
 import { SectionHeader } from '~/components/ui/SectionHeader';
+
+import { TEMPLATE_ICONS } from './templateIcons';
 
 interface SlimTileProps {
   icon: IconName;

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { assignTaskCallable, type Task } from '~/api/model/task';
-import { useToastAction } from '~/components/shared/useToastAction';
 import { Checkbox } from '~/components/ui/Checkbox';
 import { useToast } from '~/components/ui/useToast';
 import { useCallable } from '~/hooks/useCallable';
 import { useIsOnline } from '~/hooks/useRuntime';
 import { useSession } from '~/hooks/useSession';
 import { useUpdateTask } from '~/hooks/useTasks';
+
+import { useToastAction } from './useToastAction';
 
 /** Completes or reopens the user's own task. Completing an unassigned task also takes it. */
 export function TaskCheckbox({ task }: { task: Task }): ReactElement {
@@ -17,8 +18,8 @@ export function TaskCheckbox({ task }: { task: Task }): ReactElement {
   const isOnline = useIsOnline();
   const showToast = useToast();
   const assignTask = useCallable(assignTaskCallable);
-  const updating = useToastAction(useUpdateTask(task));
-  const taking = useToastAction(async () => {
+  const updateAction = useToastAction(useUpdateTask(task));
+  const takeAction = useToastAction(async () => {
     await assignTask({
       groupId: task.groupId,
       taskId: task.id,
@@ -32,9 +33,9 @@ export function TaskCheckbox({ task }: { task: Task }): ReactElement {
 
   function setDone(done: boolean): void {
     if (!canTake) {
-      updating.runAction({ done });
+      updateAction.runAction({ done });
     } else if (isOnline) {
-      taking.runAction();
+      takeAction.runAction();
     } else {
       showToast({ message: t('tasks.assignee.needsNetwork') });
     }
@@ -43,7 +44,7 @@ export function TaskCheckbox({ task }: { task: Task }): ReactElement {
   return (
     <Checkbox
       label={task.title}
-      isChecked={task.done || taking.isRunning}
+      isChecked={task.done || takeAction.isRunning}
       disabled={task.ownerId !== userId && !canTake}
       onChange={setDone}
       className="-mr-2.5"

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,7 +25,7 @@ export function ProcessingProgress({ groupId, recordingId }: MediaKey): ReactEle
   return (
     <View className="gap-1.5">
       <AppText variant="label" color="accent-text">
-        {[text.status, text.percentage].filter(Boolean).join(' · ')}
+        {compact([text.status, text.percentage]).join(' · ')}
       </AppText>
       <ProgressBar progress={progress.fraction} label={t('record.progress.label')} />
     </View>

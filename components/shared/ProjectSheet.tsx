@@ -5,7 +5,7 @@ import { OptionSheet } from '~/components/ui/OptionSheet';
 import { getCategoryColor } from '~/components/ui/theme/tokens';
 import { useProjects } from '~/hooks/useClassification';
 
-import { ManagementLink } from './ManagementLink';
+import { ClassificationLink } from './ClassificationLink';
 
 interface ProjectSheetProps {
   groupId: string;
@@ -36,7 +36,7 @@ export function ProjectSheet({
           dotColor: getCategoryColor(id),
         })),
       ]}
-      footer={<ManagementLink groupId={groupId} onCloseSheet={sheetProps.onClose} />}
+      footer={<ClassificationLink groupId={groupId} onCloseSheet={sheetProps.onClose} />}
       {...sheetProps}
     />
   );

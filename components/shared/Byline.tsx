@@ -3,10 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useMemberLookup } from '~/components/shared/useMemberLookup';
 import { AppText } from '~/components/ui/AppText';
 import { Avatar } from '~/components/ui/Avatar';
 import { useAgeText } from '~/hooks/useAgeText';
+
+import { useMemberLookup } from './useMemberLookup';
 
 interface BylineProps {
   groupId: string;

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { RecordingOptions } from '~/api/model/recording';
-import { useToastAction } from '~/components/shared/useToastAction';
 import { triggerHaptic } from '~/components/ui/haptics';
 import { useConfirm } from '~/components/ui/useConfirm';
 import { useToast } from '~/components/ui/useToast';
 import { useRecorder } from '~/hooks/useRecorder';
 import { useRecordingOptions } from '~/hooks/useRecordingOptions';
 import { useServices } from '~/hooks/useRuntime';
+
+import { useToastAction } from './useToastAction';
 
 interface RecordingStarter {
   /** Without `options`, the recording uses those that the user last chose in the group. */
@@ -26,7 +27,7 @@ export function useStartRecording(groupId: string): RecordingStarter {
   const { openSystemSettings } = useServices();
   const { readOptions } = useRecordingOptions(groupId);
 
-  const explainDenial = useToastAction(async () => {
+  const explainDenialAction = useToastAction(async () => {
     const isConfirmed = await confirm({
       title: t('record.microphoneDenied.title'),
       message: t('record.microphoneDenied.message'),
@@ -37,7 +38,7 @@ export function useStartRecording(groupId: string): RecordingStarter {
     }
   });
 
-  const start = useToastAction(async (title?: string, options?: RecordingOptions) => {
+  const startAction = useToastAction(async (title?: string, options?: RecordingOptions) => {
     const request = { groupId, title: title ?? null, options: options ?? (await readOptions()) };
     // iOS suppresses haptics once the microphone is active.
     triggerHaptic('impact');
@@ -46,11 +47,11 @@ export function useStartRecording(groupId: string): RecordingStarter {
     if (result === 'started') {
       navigation.navigate('Recorder');
     } else if (result === 'microphone-denied') {
-      explainDenial.runAction();
+      explainDenialAction.runAction();
     } else {
       showToast({ message: t(`record.startFailures.${result}`), tone: 'error' });
     }
   });
 
-  return { startRecording: start.runAction, isStarting: start.isRunning };
+  return { startRecording: startAction.runAction, isStarting: startAction.isRunning };
 }

@@ -6,24 +6,27 @@ import { Button } from '~/components/ui/Button';
 import { InlineNotice } from '~/components/ui/InlineNotice';
 import { useIsAdmin } from '~/hooks/useGroups';
 
-interface ManagementLinkProps {
+interface ClassificationLinkProps {
   groupId: string;
   onCloseSheet: () => void;
 }
 
 /** The footer of a project or tag sheet: opens their management, or says who can. */
-export function ManagementLink({ groupId, onCloseSheet }: ManagementLinkProps): ReactElement {
+export function ClassificationLink({
+  groupId,
+  onCloseSheet,
+}: ClassificationLinkProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useIsAdmin(groupId);
 
-  function openManagement(): void {
+  function openClassification(): void {
     onCloseSheet();
     navigation.navigate('Classification', { groupId });
   }
 
   return isAdmin ? (
-    <Button variant="text" label={t('classification.manage')} onPress={openManagement} />
+    <Button variant="text" label={t('classification.manage')} onPress={openClassification} />
   ) : (
     <InlineNotice tone="info" message={t('classification.addedByAdmins')} />
   );

@@ -5,7 +5,7 @@ import { AppText } from '~/components/ui/AppText';
 import { Icon } from '~/components/ui/Icon';
 import { useGroup } from '~/hooks/useGroups';
 
-import { GROUP_TYPE_ICONS } from '../groups/groupTypeIcons';
+import { GROUP_TYPE_ICONS } from './groupTypeIcons';
 
 export function GroupLabel({ groupId }: { groupId: string }): ReactElement | null {
   const { data: group } = useGroup(groupId);
