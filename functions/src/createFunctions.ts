@@ -40,6 +40,6 @@ export function createFunctions(
     ...createTaskFunctions(),
     ...createNotificationFunctions(clients),
     ...createBoardFunctions(),
-    ...createStudyFunctions(clients),
+    ...createStudyFunctions(),
   };
 }

@@ -6,6 +6,7 @@ import {
   renameStudyUnitMutation,
   setUnitCompletionMutation,
 } from '~/api/service/study';
+import { reorderStudyUnits } from '~/functions/src/study/reorderStudyUnits';
 import { invokeCallable } from '~/platform/backend';
 
 import { adminFirestore } from '../support/admin';
@@ -13,6 +14,7 @@ import { createStudyUnits, createUnitIds } from '../support/createStudyUnits';
 import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';
 import { describeCallableGuards } from '../support/describeCallableGuards';
+import { exhaustRateLimit } from '../support/exhaustRateLimit';
 
 let admin;
 let creator;
@@ -114,6 +116,15 @@ describe('setUnitCompletionMutation', () => {
 describe('reorderStudyUnits', () => {
   describeCallableGuards(reorderStudyUnitsCallable, {
     getRequest: () => ({ groupId, unitIds: ['b', 'a'] }),
+  });
+
+  it('enforces the rate limit', async () => {
+    const { userId } = await createTestUser();
+    await exhaustRateLimit('reorderStudyUnits', userId);
+
+    const response = reorderStudyUnits({ groupId, unitIds: ['b', 'a'] }, userId);
+
+    await expect(response).rejects.toMatchObject({ code: 'rate-limited' });
   });
 
   it("lets a member reorder another member's units", async () => {

@@ -1,12 +1,11 @@
 import { moderateStudyUnitCallable, reorderStudyUnitsCallable } from '~/api/model/study';
 
-import type { ServiceClients } from '../clients/types';
 import { createCallable } from '../common/createCallable';
 import type { FunctionExports } from '../common/types';
 import { moderateStudyUnit } from './moderateStudyUnit';
 import { reorderStudyUnits } from './reorderStudyUnits';
 
-export function createStudyFunctions(_clients: ServiceClients): FunctionExports {
+export function createStudyFunctions(): FunctionExports {
   return {
     moderateStudyUnit: createCallable(moderateStudyUnitCallable, moderateStudyUnit),
     reorderStudyUnits: createCallable(reorderStudyUnitsCallable, reorderStudyUnits),

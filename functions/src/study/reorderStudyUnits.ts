@@ -7,11 +7,13 @@ import { getOrderChanges, sortUnitsByIds } from '~/lib/study/unitOrder';
 import type { RequestOf } from '../common/createCallable';
 import { listEntities } from '../common/entities';
 import { requireMember } from '../common/membership';
+import { enforceRateLimit } from '../common/rateLimit';
 
 export async function reorderStudyUnits(
   { groupId, unitIds }: RequestOf<typeof reorderStudyUnitsCallable>,
   userId: string
 ): Promise<void> {
+  await enforceRateLimit('reorderStudyUnits', userId);
   const firestore = getFirestore();
   const unitCollection = firestore.collection(getCollectionPath(groupId, 'studyUnits'));
 
