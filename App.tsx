@@ -1,4 +1,6 @@
 import './global.css';
+// The root error screen needs its text even when launch fails before preferences are loaded.
+import './locales/i18n';
 
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
