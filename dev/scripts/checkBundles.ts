@@ -1,24 +1,31 @@
-/** Builds the production bundles, and fails when one contains a module from dev/ or tests/. */
+/** Builds the production bundles and prints their sizes. Fails on a module from dev/ or tests/. */
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { runCommand } from './runCommand';
 
 const APP_OUTPUT_DIRECTORY = 'out/native';
 const FUNCTIONS_METAFILE_PATH = path.resolve('out/functions-metafile.json');
-const PLATFORMS = ['ios', 'android'];
+const PLATFORMS = ['ios', 'android'] as const;
 
 /** Metro's module paths start with `/`; esbuild's are relative to functions/. */
 const DEVELOPMENT_MODULE_PATTERN = /^(\.\.)?\/(dev|tests|benchmarks)\//;
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 const metafileSchema = z.object({ inputs: z.record(z.string(), z.unknown()) });
+const exportMetadataSchema = z.object({
+  fileMetadata: z.record(
+    z.enum(PLATFORMS),
+    z.object({ bundle: z.string(), assets: z.array(z.object({ path: z.string() })) })
+  ),
+});
 
-function readJson(filePath: string): unknown {
-  return JSON.parse(readFileSync(filePath, 'utf8'));
+function readJson(...pathSegments: string[]): unknown {
+  return JSON.parse(readFileSync(path.join(...pathSegments), 'utf8'));
 }
 
 function checkModulePaths(bundleName: string, modulePaths: string[], entryPath: string): void {
@@ -45,13 +52,13 @@ function checkFunctionsBundle(): void {
   checkModulePaths('functions', Object.keys(inputs), 'src/index.ts');
 }
 
-function listAppModulePaths(platform: string): string[] {
-  const bundleDirectory = path.join(APP_OUTPUT_DIRECTORY, '_expo/static/js', platform);
-  return readdirSync(bundleDirectory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap(
-      (fileName) => sourceMapSchema.parse(readJson(path.join(bundleDirectory, fileName))).sources
-    );
+/** `filePaths` are relative to `APP_OUTPUT_DIRECTORY`. */
+function formatTotalSize(filePaths: string[]): string {
+  const byteCount = sumBy(
+    filePaths,
+    (filePath) => statSync(path.join(APP_OUTPUT_DIRECTORY, filePath)).size
+  );
+  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
 }
 
 async function checkAppBundles(): Promise<void> {
@@ -64,8 +71,13 @@ async function checkAppBundles(): Promise<void> {
   if (exitCode !== 0) {
     throw new Error(`expo export failed with exitCode=${exitCode}`);
   }
+  const metadata = exportMetadataSchema.parse(readJson(APP_OUTPUT_DIRECTORY, 'metadata.json'));
   for (const platform of PLATFORMS) {
-    checkModulePaths(platform, listAppModulePaths(platform), '/index.ts');
+    const { bundle, assets } = metadata.fileMetadata[platform];
+    const { sources } = sourceMapSchema.parse(readJson(APP_OUTPUT_DIRECTORY, `${bundle}.map`));
+    checkModulePaths(platform, sources, '/index.ts');
+    const assetsSize = formatTotalSize(assets.map((asset) => asset.path));
+    console.log(`${platform}: Hermes bytecode ${formatTotalSize([bundle])}, assets ${assetsSize}`);
   }
 }
 

@@ -19,6 +19,8 @@ const EMULATOR_ENVIRONMENT = {
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   // Each concurrent invocation needs a worker process; the default allows 50.
   FUNCTIONS_EMULATOR_PARALLEL: '8',
+  // The CLI runs `npm show` at each load of the functions, which takes 10 s without a network.
+  npm_config_offline: 'true',
 };
 
 function execEmulators(
