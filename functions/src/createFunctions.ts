@@ -34,7 +34,7 @@ export function createFunctions(
     ...createRecordingFunctions(clients),
     ...createImportFunctions(),
     ...createDocumentFunctions(clients),
-    ...createVersionFunctions(clients),
+    ...createVersionFunctions(),
     ...createClassificationFunctions(),
     ...createSearchFunctions(clients),
     ...createTaskFunctions(),
