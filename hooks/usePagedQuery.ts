@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { getQueryKey, type Identified, type QueryDefinition } from '~/database/query';
 
 import { type QueryResult, useQuery } from './useQuery';
+import { useSession } from './useSession';
 
 export interface PagedQueryResult<Entity> extends QueryResult<Entity[]> {
   hasMore: boolean;
@@ -14,6 +16,13 @@ interface QueryWindow<Entity> {
   limit: number;
   /** Shown until the larger window has data. */
   previousData: Entity[];
+}
+
+/** Counts the cached or live rows of `query` before the outbox adds or removes any. */
+function useServerRowCount(query: QueryDefinition | null): number {
+  return useStore(useSession().queryCache.store, (statesByKey) =>
+    query ? (statesByKey[getQueryKey(query)]?.rows?.length ?? 0) : 0
+  );
 }
 
 /**
@@ -29,8 +38,9 @@ export function usePagedQuery<Entity extends Identified>(
   const queryWindow = lastWindow?.queryKey === queryKey ? lastWindow : undefined;
   const limit = queryWindow?.limit ?? pageSize;
 
-  const result = useQuery(definition && { ...definition, limit });
-  const isFull = result.data !== undefined && result.data.length >= limit;
+  const windowQuery = definition && { ...definition, limit };
+  const result = useQuery(windowQuery);
+  const isFull = useServerRowCount(windowQuery) >= limit;
 
   return {
     ...result,

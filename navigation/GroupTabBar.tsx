@@ -48,15 +48,14 @@ export function GroupTabBar({
             aria-label={count > 0 ? t('groups.withUnread', { label, count }) : label}
             onPress={() => navigation.navigate(name)}
             className="min-w-[18%] grow items-center gap-1 pb-2 pt-2.5">
-            <View>
-              <Icon
-                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-                size={26}
-                color={isSelected ? 'gradient' : 'muted'}
-              />
-              <View className="absolute -top-1.5 left-4 w-12 items-start">
-                <CountBadge count={count} maxScale={1} />
-              </View>
+            <Icon
+              name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+              size={26}
+              color={isSelected ? 'gradient' : 'muted'}
+            />
+            {/* Anchored to the tab's right edge, so a wide badge grows to the left. */}
+            <View className="absolute right-0 top-1 min-w-[46%] items-start">
+              <CountBadge count={count} maxScale={1} />
             </View>
             <AppText
               variant="label"

@@ -114,6 +114,9 @@ export class ChatSender {
     const unsentTexts = outgoingMessages
       .filter(({ delivery }) => delivery.status !== 'sent')
       .map(({ text }) => text);
-    await storage.writeValue(getChatDraftKey(groupId), compact([...unsentTexts, draft]).join('\n'));
+    const text = compact([...unsentTexts, draft]).join('\n');
+    const key = getChatDraftKey(groupId);
+    // Sign-out counts every stored draft key as an unsent change.
+    await (text === '' ? storage.removeValues([key]) : storage.writeValue(key, text));
   }
 }

@@ -1,11 +1,16 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { addMonths, format, set, startOfMonth } from 'date-fns';
 import { deleteDoc, setDoc, updateDoc } from 'firebase/firestore';
 
 import { createEventFields, createTaskFields } from '~/tests/support/taskFixtures';
 import { pickDateTime } from '~/tests/unit/pickDateTime';
 import { pressControl } from '~/tests/unit/pressControl';
-import { OTHER_USER_ID, renderApp, TEST_GROUP_ID } from '~/tests/unit/renderApp';
+import {
+  OTHER_USER_ID,
+  renderApp,
+  setServerDocuments,
+  TEST_GROUP_ID,
+} from '~/tests/unit/renderApp';
 
 const EVENT_PATH = `groups/${TEST_GROUP_ID}/events/review`;
 const TASK_PATH = `groups/${TEST_GROUP_ID}/tasks/report`;
@@ -156,6 +161,16 @@ describe('an event', () => {
     await pressControl('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('keeps an edit in the form when the event is deleted on another device', async () => {
+    await renderEvent();
+    await pressControl('Edit event');
+    await typeText('Note', 'Room B');
+
+    await act(async () => setServerDocuments({ [EVENT_PATH]: null }));
+
+    expect(screen.getByDisplayValue('Room B')).toBeOnTheScreen();
   });
 
   it('is deleted after a confirmation', async () => {

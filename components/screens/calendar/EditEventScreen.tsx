@@ -6,6 +6,7 @@ import { StackHeader } from '~/components/shared/StackHeader';
 import { Screen } from '~/components/ui/Screen';
 import { useCalendarEvent, useEventMutations } from '~/hooks/useCalendar';
 import { useGeneratedId } from '~/hooks/useGeneratedId';
+import { useLastPresentValue } from '~/hooks/useLastPresentValue';
 import { useNow } from '~/hooks/useNow';
 import { useSession } from '~/hooks/useSession';
 import { getDefaultEventTimes } from '~/lib/calendar/eventTimes';
@@ -40,10 +41,12 @@ function ExistingEventForm({
   const { t } = useTranslation();
   const { updateEvent } = useEventMutations();
   const result = useCalendarEvent(groupId, eventId);
+  // The form keeps its text when the event is deleted on another device.
+  const event = useLastPresentValue(result.data);
   const title = t('calendar.form.editHeader');
 
-  if (result.data) {
-    return <EventForm title={title} initialEvent={result.data} onSave={updateEvent} />;
+  if (event) {
+    return <EventForm title={title} initialEvent={event} onSave={updateEvent} />;
   }
   return (
     <Screen>
