@@ -8,8 +8,9 @@ import { writeSearchDocument } from '../support/search/writeSearchDocument';
 import { writeCategories } from '../support/writeCategories';
 import { writeTask } from '../support/writeTask';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/pressButton';
 
-async function createTeam() {
+async function createClassifiedGroup() {
   const [admin, member] = await Promise.all([
     createTestUser(),
     createTestUser({ displayName: 'Minsu' }),
@@ -20,10 +21,6 @@ async function createTeam() {
     tags: { budget: 'budget' },
   });
   return { ...group, admin, member };
-}
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 async function selectFilter(page, chipName, optionName) {
@@ -38,7 +35,7 @@ async function pickDay(page, label, day) {
 }
 
 test('filter chips combine over documents beyond the first page', async ({ openApp }) => {
-  const { groupId, name, member } = await createTeam();
+  const { groupId, name, member } = await createClassifiedGroup();
   const matchingFields = {
     projectId: 'launch',
     tagIds: ['budget'],
@@ -67,7 +64,7 @@ test('filter chips combine over documents beyond the first page', async ({ openA
 });
 
 test("a member files a document under an admin's new tag", async ({ openApp }) => {
-  const { groupId, name, admin, member } = await createTeam();
+  const { groupId, name, admin, member } = await createClassifiedGroup();
   await writeSearchDocument(groupId, { ownerId: admin.userId });
   const adminPage = await openApp(admin);
   await adminPage.getByRole('button', { name }).click();
@@ -91,7 +88,7 @@ test("a member files a document under an admin's new tag", async ({ openApp }) =
 });
 
 test('exported text holds the body, the action items and the transcript', async ({ openApp }) => {
-  const { groupId, name, member } = await createTeam();
+  const { groupId, name, member } = await createClassifiedGroup();
   const documentKey = await writeSearchDocument(groupId, {
     body: '## Summary\n\n3~5명 10~12시 **예산(안)**을 <b>x</b>',
     transcript: ['Shall we start?'],

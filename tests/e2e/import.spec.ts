@@ -3,6 +3,7 @@ import { createTestUser } from '../support/createTestUser';
 import { createSilentMp3 } from '../support/silentAudio';
 import { expect, setOffline, test } from './support/fixtures';
 import { chooseFile, importFile, openImportScreen, submitImport } from './support/importFile';
+import { pressButton } from './support/pressButton';
 
 const PROCESSING_TIMEOUT_MS = 120_000;
 const WEB_VTT = `WEBVTT
@@ -31,7 +32,7 @@ test("an imported transcript's deadline counts from the edited meeting date", as
 
   await page.getByRole('button', { name: /^Meeting date/ }).click();
   await page.getByLabel('date picker').fill('2020-01-07');
-  await page.getByRole('button', { name: 'OK', exact: true }).click();
+  await pressButton(page, 'OK');
   await submitImport(page);
 
   await expect(page.getByText(/Jan 10, 2020/)).toBeVisible({ timeout: PROCESSING_TIMEOUT_MS });

@@ -9,6 +9,7 @@ import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';
 import { expect, test } from './support/fixtures';
 import { enablePushes, getShownNotification, tapNotification } from './support/notifications';
+import { pressButton } from './support/pressButton';
 
 async function createTeam() {
   const emma = await createTestUser({ displayName: 'Emma' });
@@ -35,7 +36,7 @@ test('a pushed assignment opens its task and clears the bell', async ({ openApp 
   await page.getByRole('button', { name: 'Launch team' }).click();
   await page.getByRole('button', { name: 'Notifications' }).click();
   await page.getByRole('button', { name: 'Turn on notifications' }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(page, 'Back');
   await expect.poll(() => listDevices([team.daniel.userId])).toHaveLength(1);
 
   await assignTask(team);
@@ -43,7 +44,7 @@ test('a pushed assignment opens its task and clears the bell', async ({ openApp 
   await tapNotification(page, 'Emma assigned you a task');
 
   await expect(page.getByRole('heading', { name: 'Send the report' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
 });
 

@@ -7,6 +7,7 @@ import { createTestUser } from '../support/createTestUser';
 import { createNumberedSegments, MEETING_TITLE } from '../support/meetingData';
 import { writeMeeting, writeSpeakerTask } from '../support/writeMeeting';
 import { expect, type OpenApp, restartApp, setOffline, test } from './support/fixtures';
+import { pressButton } from './support/pressButton';
 import { waitForCachedTranscript } from './support/waitForCachedTranscript';
 
 const GROUP_NAME = 'Launch team';
@@ -50,7 +51,7 @@ test('the audio plays from a time chip, a line and the scrubber', async ({ openA
   const activeLine = page.getByTestId('active-line');
 
   await test.step('time chip', async () => {
-    await getButton(page, 'Play from 02:00').click();
+    await pressButton(page, 'Play from 02:00');
     await expect.poll(() => getPositionSec(page)).toBeGreaterThan(120);
     await openTranscript(page);
     await expect(activeLine).toBeInViewport();
@@ -91,9 +92,9 @@ test('linking a speaker names their lines and assigns their task', async ({ open
   const task = await writeSpeakerTask(documentKey, admin.userId);
   await openTranscript(page);
 
-  await getButton(page, /^Speaker 2, 50%/).click();
+  await pressButton(page, /^Speaker 2, 50%/);
   await page.getByRole('radio', { name: 'Minsu' }).click();
-  await getButton(page, 'Link speaker').click();
+  await pressButton(page, 'Link speaker');
 
   await expect(getButton(page, 'Minsu 00:10 Line 1.')).toBeVisible();
   expect((await task.get()).get('assigneeId')).toBe(member.userId);
@@ -107,9 +108,9 @@ test('a corrected line replaces the original', async ({ openApp }) => {
   await page.mouse.down();
   await expect(getButton(page, 'Correct text')).toBeVisible();
   await page.mouse.up();
-  await getButton(page, 'Correct text').click();
+  await pressButton(page, 'Correct text');
   await page.getByRole('textbox', { name: 'What was said' }).fill('예산은 3~5명 기준이에요.');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
   await expect(getButton(page, 'Speaker 1 00:20 예산은 3~5명 기준이에요.')).toBeVisible();
 });
@@ -121,7 +122,7 @@ test('a transcript read earlier opens offline after a restart', async ({ openApp
   await setOffline(page, true);
   await restartApp(page);
   await navigateToMeeting(page);
-  await getButton(page, 'Play from 02:00').click();
+  await pressButton(page, 'Play from 02:00');
 
   await expect(page.getByTestId('active-line')).toHaveText('Line 12.');
   await expect(page.getByTestId('active-line')).toBeInViewport();
@@ -130,9 +131,9 @@ test('a transcript read earlier opens offline after a restart', async ({ openApp
 test('the owner deletes a document', async ({ openApp }) => {
   const { page, documentKey } = await openMeeting(openApp);
 
-  await getButton(page, 'More').click();
-  await getButton(page, 'Delete document').click();
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'More');
+  await pressButton(page, 'Delete document');
+  await pressButton(page, 'Delete');
 
   await expect(page.getByRole('tab', { name: 'Documents' })).toBeVisible();
   await expect(page.getByText(MEETING_TITLE)).toHaveCount(0);

@@ -10,6 +10,7 @@ import { createTestUser } from '../support/createTestUser';
 import { waitUntil } from '../support/waitUntil';
 import { setDevSetting } from './support/devMenu';
 import { expect, type OpenApp, restartApp, setOffline, test } from './support/fixtures';
+import { pressButton } from './support/pressButton';
 import {
   installClock,
   openRecordTab,
@@ -66,7 +67,7 @@ test('acceptance 1: an offline recording is saved, and is done after reconnectin
   await page.getByRole('button', { name: 'Create group' }).click();
   await page.getByRole('textbox', { name: 'Group name' }).fill('Statistics');
   await page.getByRole('radio', { name: 'Study' }).click();
-  await page.getByRole('button', { name: 'Create', exact: true }).click();
+  await pressButton(page, 'Create');
   await page.getByRole('tab', { name: 'Record' }).click();
   const groups = await adminFirestore
     .collection('groups')

@@ -8,6 +8,7 @@ import {
   writeIndexedDocument,
 } from '../support/search/writeSearchDocument';
 import { expect, type OpenApp, restartApp, setOffline, test } from './support/fixtures';
+import { pressButton } from './support/pressButton';
 import {
   installClock,
   openRecordTab,
@@ -46,7 +47,7 @@ async function openGroup(openApp: OpenApp, documents: SearchDocumentFields[]): P
 }
 
 async function askQuestion(page: Page, question: string): Promise<void> {
-  await page.getByRole('button', { name: 'Ask', exact: true }).click();
+  await pressButton(page, 'Ask');
   await page.getByRole('textbox', { name: 'Ask about past meetings' }).fill(question);
   await page.getByRole('button', { name: 'Send' }).click();
 }

@@ -7,6 +7,7 @@ import { getSignInCode } from '../support/getSignInCode';
 import { NOTE_SUMMARY, NOTE_TITLE } from '../support/noteFixtures';
 import { writeNote } from '../support/writeNote';
 import { expect, restartApp, test } from './support/fixtures';
+import { listStorageKeys } from './support/listStorageKeys';
 import { enablePushes } from './support/notifications';
 import { pressButton } from './support/pressButton';
 
@@ -18,10 +19,6 @@ let page;
 
 function readStoredItems() {
   return page.evaluate(() => Object.entries(localStorage));
-}
-
-async function listStorageKeys(substring) {
-  return (await readStoredItems()).map(([key]) => key).filter((key) => key.includes(substring));
 }
 
 test.beforeEach(async ({ openApp }) => {
@@ -48,7 +45,7 @@ test('acceptance 11: Dark switches every screen without a restart', async () => 
 test('the theme survives a restart', async () => {
   await pressButton(page, 'Settings');
   await page.getByRole('tab', { name: 'Dark' }).click();
-  await expect.poll(() => listStorageKeys('preferences')).toHaveLength(1);
+  await expect.poll(() => listStorageKeys(page, 'preferences')).toHaveLength(1);
 
   await restartApp(page);
 
@@ -79,7 +76,7 @@ test('sign-out unregisters the device and leaves nothing for the next account', 
   await page.getByLabel('Sign-in code').fill(await getSignInCode(nextUser.email));
 
   await expect(page.getByText('No groups yet')).toBeVisible();
-  expect(await listStorageKeys(user.userId)).toEqual([]);
+  expect(await listStorageKeys(page, user.userId)).toEqual([]);
   await expect.poll(() => listDevices([user.userId])).toEqual([]);
 });
 
@@ -113,7 +110,7 @@ test('raw AsyncStorage holds no document text, message text or auth token', asyn
   await page.getByRole('tab', { name: 'Chat' }).click();
   await expect(page.getByText(messageText)).toBeVisible();
   for (const expectedKeyPart of ['/documents/', '/messages/', 'authUser']) {
-    await expect.poll(() => listStorageKeys(expectedKeyPart)).not.toEqual([]);
+    await expect.poll(() => listStorageKeys(page, expectedKeyPart)).not.toEqual([]);
   }
 
   const storedText = (await readStoredItems())

@@ -4,6 +4,7 @@ import { createTestUser } from '../support/createTestUser';
 import { generateTestId } from '../support/generateTestId';
 import { getSignInCode } from '../support/getSignInCode';
 import { expect, restartApp, setOffline, test } from './support/fixtures';
+import { pressButton } from './support/pressButton';
 
 async function requestCode(page) {
   const email = `${generateTestId('user').toLowerCase()}@example.com`;
@@ -27,7 +28,7 @@ test('a new user signs in with a code and creates a group', async ({ openApp }) 
 
   await page.getByRole('button', { name: 'Create group' }).click();
   await page.getByLabel('Group name').fill('Book club');
-  await page.getByRole('button', { name: 'Create', exact: true }).click();
+  await pressButton(page, 'Create');
 
   await expect(page.getByRole('button', { name: 'Book club', exact: true })).toBeVisible();
 });
@@ -50,7 +51,7 @@ test('an invite link opened while signed out applies after sign-in', async ({ op
 
   await page.goto(`/join/${invite.get('inviteCode')}`);
   await signUpUser(page);
-  await page.getByRole('button', { name: 'Join', exact: true }).click();
+  await pressButton(page, 'Join');
 
   await expect(page.getByRole('button', { name: group.name, exact: true })).toBeVisible();
 });
@@ -75,7 +76,7 @@ test('the header switches to another group', async ({ openApp }) => {
   const page = await openApp(admin);
   await page.getByRole('button', { name: 'Book club' }).click();
 
-  await page.getByRole('button', { name: 'Book club', exact: true }).click();
+  await pressButton(page, 'Book club');
   await page.getByRole('button', { name: 'Riders' }).click();
 
   await expect(page.getByRole('button', { name: 'Riders', exact: true })).toBeVisible();

@@ -5,12 +5,11 @@ import { addDays, addMinutes, addMonths, format, startOfMinute } from 'date-fns'
 import { readSampleAudio } from '~/dev/seed/writeRecording';
 
 import { adminFirestore } from '../support/admin';
-import { createTestGroup } from '../support/createTestGroup';
-import { createTestUser } from '../support/createTestUser';
 import { createEventFields } from '../support/taskFixtures';
 import { createRecording, uploadAudio, waitForFinalState } from '../support/uploadRecording';
 import { waitUntil } from '../support/waitUntil';
 import { writeTask } from '../support/writeTask';
+import { createTeam, GROUP_NAME } from './support/createTeam';
 import { pickDateTime } from './support/dateTimeField';
 import { expect, restartApp, setOffline, test } from './support/fixtures';
 import {
@@ -19,19 +18,12 @@ import {
   runScheduler,
   tapNotification,
 } from './support/notifications';
+import { openGroupTab } from './support/openGroupTab';
 import { pressButton } from './support/pressButton';
 import { installClock } from './support/recorder';
 import { swipeLeft } from './support/swipeLeft';
 
-const GROUP_NAME = 'Launch team';
 const TASK_TITLE = 'Send the report';
-
-async function createTeam() {
-  const emma = await createTestUser({ displayName: 'Emma' });
-  const minsu = await createTestUser({ displayName: 'Minsu' });
-  const { groupId } = await createTestGroup({ admin: emma, members: [minsu], name: GROUP_NAME });
-  return { groupId, emma, minsu };
-}
 
 async function openTasks(page: Page) {
   await page.getByRole('button', { name: GROUP_NAME }).click();
@@ -39,8 +31,7 @@ async function openTasks(page: Page) {
 }
 
 async function openCalendar(page: Page) {
-  await page.getByRole('button', { name: GROUP_NAME }).click();
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await openGroupTab(page, GROUP_NAME, 'Calendar');
 }
 
 /** In the browser, `AppState` follows the document's visibility. */

@@ -2,30 +2,17 @@ import type { Page } from '@playwright/test';
 
 import { adminFirestore } from '../support/admin';
 import { createPostFields } from '../support/boardFixtures';
-import { createTestGroup } from '../support/createTestGroup';
-import { createTestUser } from '../support/createTestUser';
+import { createTeam, GROUP_NAME } from './support/createTeam';
 import { expect, restartApp, setOffline, test } from './support/fixtures';
+import { listStorageKeys } from './support/listStorageKeys';
+import { openGroupTab } from './support/openGroupTab';
 import { pressButton } from './support/pressButton';
 import { removeMember } from './support/removeMember';
 
-const GROUP_NAME = 'Launch team';
 const POLL_QUESTION = 'Where is the party?';
 
-async function createTeam(type = 'project') {
-  const emma = await createTestUser({ displayName: 'Emma' });
-  const minsu = await createTestUser({ displayName: 'Minsu' });
-  const { groupId } = await createTestGroup({
-    admin: emma,
-    members: [minsu],
-    name: GROUP_NAME,
-    type,
-  });
-  return { groupId, emma, minsu };
-}
-
 async function openTab(page: Page, tabName: string) {
-  await page.getByRole('button', { name: GROUP_NAME }).click();
-  await page.getByRole('tab', { name: tabName }).click();
+  await openGroupTab(page, GROUP_NAME, tabName);
   return page;
 }
 
@@ -46,13 +33,6 @@ async function createPoll(page: Page) {
 
 function getOption(page: Page, name: string) {
   return page.getByRole('radio', { name });
-}
-
-function listStorageKeys(page: Page, substring: string) {
-  return page.evaluate(
-    (text) => Object.keys(localStorage).filter((key) => key.includes(text)),
-    substring
-  );
 }
 
 test('acceptance check 7: a closed poll shows the final votes and disables voting', async ({

@@ -3,14 +3,14 @@ import type { TFunction } from 'i18next';
 
 import { SEED_BOARDS } from '~/dev/seed/boardData';
 
+import { openGroupTab } from '../e2e/support/openGroupTab';
 import { pressButton } from '../e2e/support/pressButton';
 import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';
 import { captureScreen, expect, setOffline, test } from './support/fixtures';
 
 async function openBoard(page: Page, groupName: string, t: TFunction) {
-  await page.getByRole('button', { name: groupName }).click();
-  await page.getByRole('tab', { name: t('groups.tabs.Board') }).click();
+  await openGroupTab(page, groupName, t('groups.tabs.Board'));
 }
 
 test('feed, post and poll', async ({ openPhone, seed, t }) => {

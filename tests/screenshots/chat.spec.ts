@@ -1,6 +1,7 @@
 import { addMessage, writeTypingStatus } from '~/api/service/chat';
 import { DEV_PORTS } from '~/dev/config';
 
+import { openGroupTab } from '../e2e/support/openGroupTab';
 import { pressButton } from '../e2e/support/pressButton';
 import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';
@@ -11,8 +12,7 @@ const LONG_TEXT = `다음 모임 준비물이에요.\nhttps://example.com/${'che
 
 test('conversation', async ({ openPhone, seed, t }) => {
   const page = await openPhone(seed.admin);
-  await page.getByRole('button', { name: seed.group.name }).click();
-  await page.getByRole('tab', { name: t('groups.tabs.Chat') }).click();
+  await openGroupTab(page, seed.group.name, t('groups.tabs.Chat'));
   await expect(page.getByText('https://example.com/beta')).toBeVisible();
   await captureScreen(page, 'chat-conversation');
 });

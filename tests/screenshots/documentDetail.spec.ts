@@ -3,6 +3,7 @@ import {
   requireDocument,
 } from '~/functions/src/recordings/recordingEntities';
 
+import { pressButton } from '../e2e/support/pressButton';
 import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';
 import { createNumberedSegments } from '../support/meetingData';
@@ -34,8 +35,6 @@ const TYPED_BODY = `## 요약
 test('minutes, transcript and player', async ({ openPhone, seed, language, t }) => {
   const { title } = await requireDocument(seed.group.groupId, `${language}-minutes`);
   const page = await openPhone(seed.admin);
-  const pressButton = (name: string | RegExp) =>
-    page.getByRole('button', { name, exact: true }).first().click();
 
   await page.getByRole('button', { name: seed.group.name }).click();
   await page.getByRole('button', { name: title }).first().click();
@@ -47,28 +46,28 @@ test('minutes, transcript and player', async ({ openPhone, seed, language, t }) 
     .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'document-sources');
 
-  await pressButton(t('documentDetail.player.bookmarks'));
+  await pressButton(page, t('documentDetail.player.bookmarks'));
   await captureScreen(page, 'document-bookmarks');
-  await pressButton(t('common.close'));
+  await pressButton(page, t('common.close'));
 
   await page.getByRole('slider').tap();
   await page.getByRole('tab', { name: t('documentDetail.tabs.transcript') }).click();
   await expect(page.getByTestId('active-line')).toBeInViewport();
   await captureScreen(page, 'document-transcript');
 
-  await pressButton(t('documentDetail.transcript.lineActions'));
+  await pressButton(page, t('documentDetail.transcript.lineActions'));
   await captureScreen(page, 'document-line-actions');
-  await pressButton(t('documentDetail.transcript.correctText'));
+  await pressButton(page, t('documentDetail.transcript.correctText'));
   await expect(page.getByRole('textbox')).toBeVisible();
   await captureScreen(page, 'document-correct-line');
-  await pressButton(t('common.close'));
+  await pressButton(page, t('common.close'));
 
-  await pressButton(/\d+%/);
+  await pressButton(page, /\d+%/);
   await captureScreen(page, 'document-speaker');
-  await pressButton(t('common.close'));
+  await pressButton(page, t('common.close'));
 
   await setOffline(page, true);
-  await pressButton(t('documentDetail.find.open'));
+  await pressButton(page, t('documentDetail.find.open'));
   await page.getByRole('searchbox').fill(language === 'ko' ? '예산' : 'budget');
   await expect(page.getByTestId('highlight').first()).toBeVisible();
   await captureScreen(page, 'document-find-offline');
@@ -79,8 +78,6 @@ test('typed, silent, failed and deleted documents', async ({ openPhone, t }) => 
   const { groupId, name } = await createTestGroup({ admin });
   const owner = { groupId, ownerId: admin.userId };
   const page = await openPhone(admin);
-  const pressButton = (label: string) =>
-    page.getByRole('button', { name: label, exact: true }).click();
   await page.getByRole('button', { name }).click();
 
   const typedFields = { recordingId: null, segmentCount: null, durationSec: null, keywords: [] };
@@ -91,7 +88,7 @@ test('typed, silent, failed and deleted documents', async ({ openPhone, t }) => 
   });
   await page.getByRole('button', { name: TYPED_TITLE }).click();
   await captureScreen(page, 'document-typed');
-  await pressButton(t('common.back'));
+  await pressButton(page, t('common.back'));
 
   await writeMeeting({
     ...owner,
@@ -102,7 +99,7 @@ test('typed, silent, failed and deleted documents', async ({ openPhone, t }) => 
   await page.getByRole('button', { name: 'Sound check' }).click();
   await expect(page.getByRole('slider')).toBeVisible();
   await captureScreen(page, 'document-no-speech');
-  await pressButton(t('common.back'));
+  await pressButton(page, t('common.back'));
 
   const { documentId } = await writeMeeting({
     ...owner,

@@ -1,12 +1,9 @@
 import { chooseFile, openImportScreen, submitImport } from '../e2e/support/importFile';
+import { pressButton } from '../e2e/support/pressButton';
 import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';
 import { createSilentAdts } from '../support/silentAudio';
 import { captureScreen, expect, setOffline, test } from './support/fixtures';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function closeSheet(page, t) {
   await pressButton(page.getByRole('dialog'), t('common.close'));

@@ -1,3 +1,4 @@
+import { pressButton } from '../e2e/support/pressButton';
 import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';
 import { captureScreen, expect, setOffline, test } from './support/fixtures';
@@ -9,7 +10,7 @@ test('group list and switcher', async ({ openPhone, seed, t }) => {
   await captureScreen(page, 'groups-list');
 
   await groupButton.click();
-  await page.getByRole('button', { name: seed.group.name, exact: true }).click();
+  await pressButton(page, seed.group.name);
   await expect(page.getByText(t('groups.menu.Members'))).toBeVisible();
   await captureScreen(page, 'groups-switcher');
 });
@@ -20,14 +21,14 @@ test('empty group list and its forms', async ({ openPhone, t }) => {
   await captureScreen(page, 'groups-empty');
 
   await page.getByRole('button', { name: t('groups.create.title') }).click();
-  await page.getByRole('button', { name: t('groups.create.submit'), exact: true }).click();
+  await pressButton(page, t('groups.create.submit'));
   await expect(page.getByText(t('validation.required'))).toBeVisible();
   await captureScreen(page, 'groups-create-invalid');
 
   await page.getByRole('button', { name: t('common.close') }).click();
   await page.getByRole('button', { name: t('groups.join.title') }).click();
   await page.getByRole('textbox').fill('00000000');
-  await page.getByRole('button', { name: t('groups.join.submit'), exact: true }).click();
+  await pressButton(page, t('groups.join.submit'));
   await expect(page.getByText(t('errors.invite-code-unknown'))).toBeVisible();
   await captureScreen(page, 'groups-join-error');
 });

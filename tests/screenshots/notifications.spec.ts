@@ -1,6 +1,7 @@
 import { addHours, addMinutes, subHours } from 'date-fns';
 
 import { setDevSetting } from '../e2e/support/devMenu';
+import { pressButton } from '../e2e/support/pressButton';
 import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';
 import { writeNotificationRecord } from '../support/writeNotificationRecord';
@@ -38,7 +39,7 @@ test('notifications', async ({ openPhone, language, t }) => {
   });
   const page = await openPhone(user);
   await page.getByRole('button', { name }).click();
-  await page.getByRole('button', { name: t('notifications.title'), exact: true }).click();
+  await pressButton(page, t('notifications.title'));
   await expect(page.getByText(t('notifications.empty.title'))).toBeVisible();
   await captureScreen(page, 'notifications-empty');
 
@@ -66,6 +67,6 @@ test('notifications', async ({ openPhone, language, t }) => {
   await expect(page.getByText(t('notifications.permission.pushes.denied'))).toBeVisible();
   await captureScreen(page, 'notifications-denied-offline');
 
-  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+  await pressButton(page, t('common.back'));
   await captureScreen(page, 'notifications-bell');
 });

@@ -1,6 +1,7 @@
 import { getEntityPath } from '~/api/model/paths';
 
 import { setDevSetting } from '../e2e/support/devMenu';
+import { pressButton } from '../e2e/support/pressButton';
 import {
   installClock,
   openRecordTab,
@@ -88,7 +89,7 @@ test('unsent recordings and their progress', async ({ openPhone, language, t }) 
   await expect(page.getByText(t('record.progress.errors.upload-refused'))).toBeVisible();
   await captureScreen(page, 'record-refused');
 
-  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+  await pressButton(page, t('common.back'));
   await adminFirestore.doc(getEntityPath(group.groupId, 'members', admin.userId)).delete();
   await expect(page.getByText(t('record.unsent.groupUnavailable'))).toBeVisible();
   await captureScreen(page, 'record-unsent');

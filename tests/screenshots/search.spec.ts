@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../e2e/support/pressButton';
 import { captureScreen, expect, setOffline, test } from './support/fixtures';
 
 const INPUTS = {
@@ -51,7 +52,7 @@ test('search results and related documents', async ({ openPhone, seed, language,
 
 test('Ask', async ({ openPhone, seed, language, t }) => {
   const page = await openGroup(await openPhone(seed.admin), seed.group.name);
-  await page.getByRole('button', { name: t('documents.ask'), exact: true }).click();
+  await pressButton(page, t('documents.ask'));
   const suggestion = page.getByTestId('suggested-questions').getByRole('button').first();
   await expect(suggestion).toBeVisible();
   await captureScreen(page, 'ask-empty');
@@ -68,7 +69,7 @@ test('Ask', async ({ openPhone, seed, language, t }) => {
   await page
     .getByRole('textbox', { name: t('search.ask.placeholder') })
     .fill(INPUTS[language].question);
-  await page.getByRole('button', { name: t('ui.send'), exact: true }).click();
+  await pressButton(page, t('ui.send'));
   await captureScreen(page, 'ask-loading');
 
   await (await interceptedRoute).abort();

@@ -1,9 +1,10 @@
+import { pressButton } from '../e2e/support/pressButton';
 import { createTestUser } from '../support/createTestUser';
 import { captureScreen, expect, restartApp, test } from './support/fixtures';
 
 test('settings, sign-out, account deletion and app lock', async ({ openPhone, seed, t }) => {
   const page = await openPhone(await createTestUser({ displayName: seed.admin.displayName }));
-  await page.getByRole('button', { name: t('settings.title'), exact: true }).click();
+  await pressButton(page, t('settings.title'));
   await captureScreen(page, 'settings');
 
   await page.getByRole('button', { name: t('account.signOut.title') }).click();
@@ -16,7 +17,7 @@ test('settings, sign-out, account deletion and app lock', async ({ openPhone, se
   ]) {
     await page.getByRole('button', { name: title }).click();
     await captureScreen(page, name);
-    await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+    await pressButton(page, t('common.back'));
   }
 
   page.once('dialog', (dialog) => dialog.accept());

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns';
 
 import { pickDateTime } from '../e2e/support/dateTimeField';
+import { openGroupTab } from '../e2e/support/openGroupTab';
 import { pressButton } from '../e2e/support/pressButton';
 import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';
@@ -77,8 +78,7 @@ test('task lists and details', async ({ openPhone, seed, language, t }) => {
 
 test('calendar and event', async ({ openPhone, seed, language, t }) => {
   const page = await openPhone(seed.admin);
-  await page.getByRole('button', { name: seed.group.name }).click();
-  await page.getByRole('tab', { name: t('groups.tabs.Calendar') }).click();
+  await openGroupTab(page, seed.group.name, t('groups.tabs.Calendar'));
   await expect(
     page.getByRole('button', { name: t('calendar.eventCount', { count: 1 }) }).first()
   ).toBeVisible();

@@ -1,8 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { askQuestionCallable } from '~/api/model/ask';
 import { createDocument } from '~/tests/support/search/documentFixtures';
+import { pressControl } from '~/tests/unit/pressControl';
 import { mockCallable, renderApp, TEST_GROUP_ID } from '~/tests/unit/renderApp';
+import { typeText } from '~/tests/unit/typeText';
 
 const CITATION = {
   groupId: TEST_GROUP_ID,
@@ -27,16 +29,9 @@ function renderAsk(options = {}) {
   return renderApp({ route: 'Ask', params: { groupId: TEST_GROUP_ID }, ...options });
 }
 
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
-
 async function sendQuestion(question = 'What is the budget?') {
-  await fireEventAsync.changeText(
-    await screen.findByLabelText('Ask about past meetings'),
-    question
-  );
-  await pressButton('Send');
+  await typeText('Ask about past meetings', question);
+  await pressControl('Send');
 }
 
 describe('Ask', () => {
@@ -59,7 +54,7 @@ describe('Ask', () => {
     const { navigation } = await renderAsk();
     await sendQuestion();
 
-    await pressButton(/^Source 1/);
+    await pressControl(/^Source 1/);
 
     expect(navigation.getCurrentRoute().params).toEqual({
       groupId: TEST_GROUP_ID,
@@ -74,7 +69,7 @@ describe('Ask', () => {
     await renderAsk({ documents: { [`groups/${TEST_GROUP_ID}/documents/plan`]: document } });
     const question = 'What did we decide about “budget”?';
 
-    await pressButton(question);
+    await pressControl(question);
 
     expect(askQuestion).toHaveBeenCalledWith({ groupId: TEST_GROUP_ID, question, language: 'en' });
   });
@@ -83,7 +78,7 @@ describe('Ask', () => {
     const askQuestion = mockAnswer();
     await renderAsk();
 
-    await pressButton('All my groups');
+    await pressControl('All my groups');
     await sendQuestion();
 
     expect(askQuestion).toHaveBeenCalledWith(expect.objectContaining({ groupId: null }));
@@ -94,7 +89,7 @@ describe('Ask', () => {
     await renderAsk();
     await sendQuestion();
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     await screen.findByText(/It is capped/);
     expect(screen.getAllByText('What is the budget?')).toHaveLength(1);

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { setDoc } from 'firebase/firestore';
 import { Linking } from 'react-native';
@@ -18,6 +18,7 @@ import {
   TEST_GROUP_ID,
   TEST_USER_ID,
 } from '~/tests/unit/renderApp';
+import { typeText } from '~/tests/unit/typeText';
 
 const POST_KEY = { groupId: TEST_GROUP_ID, postId: 'post' };
 const POST_PATH = `groups/${TEST_GROUP_ID}/posts/post`;
@@ -42,10 +43,6 @@ function renderPost({ post, comments = [], ...options } = {}) {
     documents: { [POST_PATH]: createPostFields(post), ...Object.fromEntries(commentEntries) },
     ...options,
   });
-}
-
-async function typeText(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
 
 afterEach(() => jest.clearAllMocks());

@@ -11,6 +11,7 @@ import {
   setServerDocuments,
   TEST_GROUP_ID,
 } from '~/tests/unit/renderApp';
+import { typeText } from '~/tests/unit/typeText';
 
 const EVENT_PATH = `groups/${TEST_GROUP_ID}/events/review`;
 const TASK_PATH = `groups/${TEST_GROUP_ID}/tasks/report`;
@@ -97,7 +98,7 @@ describe('the month view', () => {
     await selectDayInNextMonth(20);
     await fireEventAsync.press(screen.getByLabelText('Add event'));
 
-    await fireEventAsync.changeText(screen.getByLabelText('Title'), 'Offsite');
+    await typeText('Title', 'Offsite');
     await pressControl('Save');
 
     const expected = createEventFields({
@@ -156,7 +157,7 @@ describe('an event', () => {
   it('asks before an edit is discarded', async () => {
     await renderEvent();
     await pressControl('Edit event');
-    await fireEventAsync.changeText(screen.getByLabelText('Note'), 'Room B');
+    await typeText('Note', 'Room B');
 
     await pressControl('Close');
 

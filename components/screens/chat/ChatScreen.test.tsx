@@ -17,6 +17,7 @@ import {
   TEST_GROUP_ID,
   TEST_USER_ID,
 } from '~/tests/unit/renderApp';
+import { typeText } from '~/tests/unit/typeText';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('~/api/service/readStates', () => ({
@@ -46,7 +47,7 @@ function renderTab(tabName, documents, options) {
 }
 
 async function sendText(text) {
-  await fireEventAsync.changeText(screen.getByLabelText('Message'), text);
+  await typeText('Message', text);
   await pressControl('Send');
 }
 

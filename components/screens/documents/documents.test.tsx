@@ -6,6 +6,7 @@ import { createDocument } from '~/tests/support/search/documentFixtures';
 import { createTaskFields } from '~/tests/support/taskFixtures';
 import { pressControl } from '~/tests/unit/pressControl';
 import { mockCallable, OTHER_USER_ID, renderApp, setServerDocuments } from '~/tests/unit/renderApp';
+import { typeText } from '~/tests/unit/typeText';
 
 const groupId = 'team';
 const PLAN_PATH = 'groups/team/documents/plan';
@@ -147,7 +148,7 @@ describe('Projects and tags', () => {
     await renderRoute('Classification');
 
     await pressControl(/Add tag/);
-    await fireEventAsync.changeText(screen.getByLabelText('Tag name'), '가'.repeat(31));
+    await typeText('Tag name', '가'.repeat(31));
     await pressControl('Save');
 
     expect(await screen.findByText('Use at most 30 characters.')).toBeOnTheScreen();
@@ -158,7 +159,7 @@ describe('Projects and tags', () => {
     await renderRoute('Classification');
 
     await pressControl('Rename App launch');
-    await fireEventAsync.changeText(screen.getByLabelText('Project name'), 'Launch');
+    await typeText('Project name', 'Launch');
     await pressControl('Save');
 
     expect(updateClassification).toHaveBeenCalledWith({
@@ -172,7 +173,7 @@ describe('Projects and tags', () => {
     await renderRoute('Classification');
 
     await pressControl(/Add words/);
-    await fireEventAsync.changeText(screen.getByLabelText('Words'), 'OKR, 리텐션');
+    await typeText('Words', 'OKR, 리텐션');
     await pressControl('Save');
 
     expect(updateClassification.mock.lastCall[0].change.addedTerms).toEqual(['OKR', '리텐션']);

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createGroupCallable, joinGroupCallable } from '~/api/model/group';
 import { pressControl } from '~/tests/unit/pressControl';
@@ -9,6 +9,7 @@ import {
   TEST_GROUP_ID,
   TEST_USER_ID,
 } from '~/tests/unit/renderApp';
+import { typeText } from '~/tests/unit/typeText';
 
 const OWN_MEMBER_PATH = `groups/${TEST_GROUP_ID}/members/${TEST_USER_ID}`;
 
@@ -31,7 +32,7 @@ describe('Create group', () => {
     const createGroup = mockCallable(createGroupCallable);
     await renderApp({ route: 'CreateGroup' });
 
-    await fireEventAsync.changeText(screen.getByLabelText('Group name'), '가'.repeat(61));
+    await typeText('Group name', '가'.repeat(61));
     await pressControl('Create');
 
     expect(await screen.findByText('Use at most 60 characters.')).toBeOnTheScreen();
@@ -42,7 +43,7 @@ describe('Create group', () => {
     mockCallable(createGroupCallable).mockRejectedValue({ code: 'functions/internal' });
     await renderApp({ route: 'CreateGroup' });
 
-    await fireEventAsync.changeText(screen.getByLabelText('Group name'), 'Riders');
+    await typeText('Group name', 'Riders');
     await pressControl('Create');
 
     expect(await screen.findByText(/Couldn't reach the server/)).toBeOnTheScreen();
@@ -52,7 +53,7 @@ describe('Create group', () => {
   it('asks before discarding a typed name', async () => {
     await renderApp({ route: 'CreateGroup' });
 
-    await fireEventAsync.changeText(screen.getByLabelText('Group name'), 'Riders');
+    await typeText('Group name', 'Riders');
     await pressControl('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();

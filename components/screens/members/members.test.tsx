@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import {
@@ -18,6 +18,7 @@ import {
   setServerDocuments,
   TEST_GROUP_ID,
 } from '~/tests/unit/renderApp';
+import { typeText } from '~/tests/unit/typeText';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: (path) => `doran://${path}` }));
@@ -36,7 +37,7 @@ describe('Members', () => {
   async function submitAliases(text) {
     await pressControl('Minsu');
     await pressControl(/Edit aliases/);
-    await fireEventAsync.changeText(await screen.findByLabelText('Aliases'), text);
+    await typeText('Aliases', text);
     await pressControl('Save');
   }
 
@@ -162,7 +163,7 @@ describe('Group settings', () => {
     await renderSettings();
 
     await pressControl('Rename group');
-    await fireEventAsync.changeText(await screen.findByLabelText('Group name'), 'Book club');
+    await typeText('Group name', 'Book club');
     await pressControl('Save');
 
     expect(renameGroup).toHaveBeenCalledWith({ ...GROUP_KEY, name: 'Book club' });

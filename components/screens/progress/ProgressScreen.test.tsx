@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { AppError } from '~/api/model/errors';
 import { LIMITS } from '~/api/model/limits';
@@ -14,6 +14,7 @@ import {
   TEST_GROUP_ID,
   TEST_USER_ID,
 } from '~/tests/unit/renderApp';
+import { typeText } from '~/tests/unit/typeText';
 
 const GROUP_PATH = `groups/${TEST_GROUP_ID}`;
 const TITLES = ['Sorting', 'Search', 'Graphs', 'Trees'];
@@ -35,7 +36,7 @@ function createRecord(userId, completedUnitIds) {
 
 async function addUnits(titles) {
   await pressControl('Add units');
-  await fireEventAsync.changeText(await screen.findByLabelText('Unit names'), titles.join('\n'));
+  await typeText('Unit names', titles.join('\n'));
   await pressControl('Add');
 }
 
@@ -119,7 +120,7 @@ describe('editing units', () => {
 
     await pressControl(/Sorting/);
     await pressControl('Rename');
-    await fireEventAsync.changeText(await screen.findByLabelText('Unit name'), 'Merge sort');
+    await typeText('Unit name', 'Merge sort');
     await pressControl('Save');
 
     expect(await screen.findByText('Merge sort')).toBeOnTheScreen();

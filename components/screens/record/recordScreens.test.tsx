@@ -4,15 +4,11 @@ import { runTransaction } from 'firebase/firestore';
 import { AppError } from '~/api/model/errors';
 import { retryProcessingCallable } from '~/api/model/recording';
 import { DEFAULT_RECORDING_OPTIONS } from '~/recording/localRecording';
+import { pressControl } from '~/tests/unit/pressControl';
 import { mockCallable, renderApp, TEST_GROUP_ID, TEST_USER_ID } from '~/tests/unit/renderApp';
 
 // The recorder polls on an interval, which must fire only inside `act`.
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 function listLocalRecordings({ session }) {
   return Object.values(session.recording.localRecordingStore.getState());
@@ -25,7 +21,7 @@ function renderRecordTab() {
 
 async function renderRecorder() {
   const app = await renderRecordTab();
-  await pressButton('Start recording');
+  await pressControl('Start recording');
   await screen.findByRole('timer');
   app.services.microphone.captureAudio(8_000);
   return app;
@@ -35,7 +31,7 @@ describe('Record tab', () => {
   it('records with the chosen template', async () => {
     const app = await renderRecordTab();
     fireEvent.press(await screen.findByRole('radio', { name: /Blank/ }));
-    await pressButton('Start recording');
+    await pressControl('Start recording');
 
     expect(listLocalRecordings(app)).toMatchObject([{ template: 'blank', language: 'ko' }]);
   });
@@ -54,8 +50,8 @@ describe('Record tab', () => {
   it('offers the system settings when the microphone is denied', async () => {
     const { services } = await renderRecordTab();
     services.microphone.isPermitted = false;
-    await pressButton('Start recording');
-    await pressButton('Open Settings');
+    await pressControl('Start recording');
+    await pressControl('Open Settings');
 
     await waitFor(() => expect(services.openSystemSettings).toHaveBeenCalled());
   });
@@ -63,7 +59,7 @@ describe('Record tab', () => {
   it('explains that the storage is full', async () => {
     const { services } = await renderRecordTab();
     services.fileStore.freeByteCount = 0;
-    await pressButton('Start recording');
+    await pressControl('Start recording');
 
     expect(await screen.findByText(/not enough storage/)).toBeOnTheScreen();
   });
@@ -72,31 +68,31 @@ describe('Record tab', () => {
 describe('Recorder', () => {
   it('opens the waiting document on stop while offline', async () => {
     await renderRecorder();
-    await pressButton('Stop');
+    await pressControl('Stop');
 
     expect(await screen.findByText(/uploads by itself/)).toBeOnTheScreen();
   });
 
   it('keeps recording when the discard is cancelled', async () => {
     const app = await renderRecorder();
-    await pressButton('Discard recording');
-    await pressButton('Cancel');
+    await pressControl('Discard recording');
+    await pressControl('Cancel');
 
     expect(listLocalRecordings(app)).toMatchObject([{ state: 'capturing' }]);
   });
 
   it('returns to the Record tab after a discard', async () => {
     const { navigation } = await renderRecorder();
-    await pressButton('Discard recording');
-    await pressButton('Discard');
+    await pressControl('Discard recording');
+    await pressControl('Discard');
 
     await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Record'));
   });
 
   it('reopens from the recording bar', async () => {
     const { navigation } = await renderRecorder();
-    await pressButton('Close');
-    await pressButton(/^Recording/);
+    await pressControl('Close');
+    await pressControl(/^Recording/);
 
     expect(navigation.getCurrentRoute().name).toBe('Recorder');
   });
@@ -104,7 +100,7 @@ describe('Recorder', () => {
   it('says when it can record only in the foreground', async () => {
     const { services } = await renderRecordTab();
     services.microphone.continuesInBackground = false;
-    await pressButton('Start recording');
+    await pressControl('Start recording');
 
     expect(await screen.findByText(/records only while it is open/)).toBeOnTheScreen();
   });
@@ -152,7 +148,7 @@ it('retries failed processing from Document detail', async () => {
       },
     },
   });
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(retryProcessing).toHaveBeenCalledWith({ groupId: TEST_GROUP_ID, recordingId: 'r1' });
 });
@@ -175,11 +171,11 @@ describe('an unsent recording whose group is gone', () => {
       app.services.microphone.captureAudio(8_000);
       await recorder.stopRecording();
     });
-    await pressButton(/Kickoff/);
+    await pressControl(/Kickoff/);
   });
 
   it('moves to another group', async () => {
-    await pressButton('Move to another group');
+    await pressControl('Move to another group');
     fireEvent.press(await screen.findByRole('radio', { name: 'Launch team' }));
 
     await waitFor(() =>
@@ -188,7 +184,7 @@ describe('an unsent recording whose group is gone', () => {
   });
 
   it('is exported under its title', async () => {
-    await pressButton('Export audio');
+    await pressControl('Export audio');
 
     await waitFor(() =>
       expect(app.services.sharing.shareFile).toHaveBeenCalledWith(
@@ -198,9 +194,9 @@ describe('an unsent recording whose group is gone', () => {
   });
 
   it('is deleted after a confirmation', async () => {
-    await pressButton('Delete');
+    await pressControl('Delete');
     await screen.findByText(/is only on this phone/);
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     await waitFor(() => expect(app.services.fileStore.files.size).toBe(0));
   });

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 import { updateDoc } from 'firebase/firestore';
 
@@ -17,6 +17,7 @@ import {
   TEST_USER_ID,
 } from '~/tests/unit/renderApp';
 import { MEETING_KEY } from '~/tests/unit/renderMeeting';
+import { typeText } from '~/tests/unit/typeText';
 
 const TASK_KEY = { groupId: TEST_GROUP_ID, taskId: 'report' };
 const TASK_PATH = `groups/${TEST_GROUP_ID}/tasks/report`;
@@ -62,7 +63,7 @@ describe('the owner', () => {
     await renderTask();
     await pressControl('Rename task');
 
-    await fireEventAsync.changeText(await screen.findByLabelText('Task'), ' Send the budget ');
+    await typeText('Task', ' Send the budget ');
     await pressControl('Save');
 
     await expectUpdate({ title: 'Send the budget' });
@@ -72,7 +73,7 @@ describe('the owner', () => {
     await renderTask();
     await pressControl('Rename task');
 
-    await fireEventAsync.changeText(await screen.findByLabelText('Task'), ' ');
+    await typeText('Task', ' ');
     await pressControl('Save');
 
     expect(await screen.findByText("This can't be empty.")).toBeOnTheScreen();

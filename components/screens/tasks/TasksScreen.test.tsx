@@ -16,6 +16,7 @@ import {
   TEST_USER_ID,
 } from '~/tests/unit/renderApp';
 import { MEETING_KEY, renderMeeting } from '~/tests/unit/renderMeeting';
+import { typeText } from '~/tests/unit/typeText';
 
 const TASK_PATH = `groups/${TEST_GROUP_ID}/tasks/report`;
 const TITLE = 'Send the report';
@@ -128,7 +129,7 @@ describe('New task', () => {
   async function openForm(options) {
     const app = await renderTasks({}, { documents: {}, ...options });
     await pressControl('Add task');
-    await fireEventAsync.changeText(screen.getByLabelText('Task'), 'Book the venue');
+    await typeText('Task', 'Book the venue');
     return app;
   }
 

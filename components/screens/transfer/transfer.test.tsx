@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 
 import { importTranscriptCallable } from '~/api/model/transcriptImport';
@@ -9,6 +9,7 @@ import { pickDateTime } from '~/tests/unit/pickDateTime';
 import { pressControl } from '~/tests/unit/pressControl';
 import { mockCallable, renderApp, TEST_GROUP_ID } from '~/tests/unit/renderApp';
 import { renderMeeting } from '~/tests/unit/renderMeeting';
+import { typeText } from '~/tests/unit/typeText';
 
 const TRANSCRIPT = 'Emma: Shall we start?\nMinsu: Yes.';
 const MEETING_DATE = new Date(2020, 0, 6, 10, 30);
@@ -71,7 +72,7 @@ describe('Import', () => {
     });
     const { services } = await renderImport();
     await chooseFile(services, TRANSCRIPT);
-    await fireEventAsync.changeText(screen.getByLabelText('Title (optional)'), 'Kick-off');
+    await typeText('Title (optional)', 'Kick-off');
 
     await pressControl('Import');
     await pressControl('Import');

@@ -4,6 +4,8 @@ import type { TFunction } from 'i18next';
 
 import { i18n } from '~/locales/i18n';
 
+import { pressButton } from './pressButton';
+
 const INPUT_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 /** Picks the date and then the time of the `DateTimeField` with `label`. */
@@ -18,6 +20,6 @@ export async function pickDateTime(
       .getByRole('button', { name: t(`common.dateField.${mode}`, { label, text: '' }) })
       .click();
     await page.getByLabel(`${mode} picker`).fill(format(value, INPUT_PATTERNS[mode]));
-    await page.getByRole('button', { name: t('common.confirm'), exact: true }).click();
+    await pressButton(page, t('common.confirm'));
   }
 }

@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
-/** Presses the button whose whole accessible name is `name`. */
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
+/** Presses the button in `scope` whose whole accessible name is `name`, or matches it. */
+export function pressButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
+  return scope.getByRole('button', { name, exact: true }).click();
 }

@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import { i18n } from '~/locales/i18n';
 
 import { launchApp } from './appPage';
+import { openGroupTab } from './openGroupTab';
 
 const ENGLISH = i18n.getFixedT('en');
 
@@ -19,8 +20,7 @@ export async function openRecordTab(
   groupName: string,
   t: TFunction = ENGLISH
 ): Promise<void> {
-  await page.getByRole('button', { name: groupName }).click();
-  await page.getByRole('tab', { name: t('groups.tabs.Record') }).click();
+  await openGroupTab(page, groupName, t('groups.tabs.Record'));
 }
 
 export async function selectRecordingOption(

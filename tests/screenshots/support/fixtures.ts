@@ -7,6 +7,7 @@ import { TEST_LOGINS, type TestLogin } from '~/dev/testLogins';
 import { i18n } from '~/locales/i18n';
 
 import { test as baseTest } from '../../e2e/support/fixtures';
+import { pressButton } from '../../e2e/support/pressButton';
 
 export { expect, restartApp, setOffline } from '../../e2e/support/fixtures';
 export { captureScreen } from './captureScreen';
@@ -44,10 +45,10 @@ export const test = baseTest.extend<ScreenshotOptions & ScreenshotFixtures>({
       const viewport = isSmallPhone ? { width: 320, height: 640 } : undefined;
       const page = await openApp(user, { language, viewport });
       if (user && isSmallPhone) {
-        await page.getByRole('button', { name: t('settings.title'), exact: true }).click();
+        await pressButton(page, t('settings.title'));
         await page.getByRole('button', { name: t('settings.textSize.title') }).click();
         await page.getByRole('radio', { name: t('settings.textSize.largest') }).click();
-        await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+        await pressButton(page, t('common.back'));
       }
       return page;
     }),
