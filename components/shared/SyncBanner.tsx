@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '~/components/ui/Banner';
+import { useAnnouncement } from '~/components/ui/useAnnouncement';
 import { useRefusedEntries } from '~/hooks/useOutbox';
 import { useIsOnline } from '~/hooks/useRuntime';
 
@@ -12,15 +13,19 @@ export function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const refusedCount = useRefusedEntries().length;
+  const message = isOnline ? t('sync.refused.banner', { count: refusedCount }) : t('sync.offline');
+  const isVisible = !isOnline || refusedCount > 0;
+  // Every screen in the stack has its own banner.
+  useAnnouncement(useIsFocused() && isVisible ? message : null);
 
   if (!isOnline) {
-    return <Banner icon="cloud-offline-outline" message={t('sync.offline')} />;
+    return <Banner icon="cloud-offline-outline" message={message} />;
   }
   if (refusedCount > 0) {
     return (
       <Banner
         icon="alert-circle-outline"
-        message={t('sync.refused.banner', { count: refusedCount })}
+        message={message}
         onPress={() => navigation.navigate('RefusedChanges')}
       />
     );

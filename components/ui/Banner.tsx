@@ -18,7 +18,7 @@ export function Banner({ icon, message, onPress }: BannerProps): ReactElement {
   const content = (
     <>
       <Icon name={icon} size={16} />
-      <AppText variant="caption" className="shrink">
+      <AppText variant="caption" maxScale={1.4} className="shrink">
         {message}
       </AppText>
     </>
@@ -26,7 +26,7 @@ export function Banner({ icon, message, onPress }: BannerProps): ReactElement {
 
   if (!onPress) {
     return (
-      <View role="status" aria-live="polite" className={BANNER_CLASS}>
+      <View role="status" className={BANNER_CLASS}>
         {content}
       </View>
     );

@@ -42,15 +42,16 @@ export function BottomSheet({
     <FrozenContent isFrozen={!isVisible}>
       <View className="flex-row items-center justify-end pb-1 pl-5 pr-2">
         {title ? (
-          <AppText
-            role="heading"
-            variant="header"
-            weight="semibold"
-            maxScale={1.4}
-            numberOfLines={2}
-            className="flex-1 py-2">
-            {title}
-          </AppText>
+          <View className="flex-1 py-2">
+            <AppText
+              role="heading"
+              variant="header"
+              weight="semibold"
+              maxScale={1.4}
+              numberOfLines={2}>
+              {title}
+            </AppText>
+          </View>
         ) : null}
         <IconButton icon="close" color="muted" label={t('common.close')} onPress={onClose} />
       </View>

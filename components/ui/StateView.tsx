@@ -5,6 +5,8 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Illustration, type IllustrationName } from './Illustration';
+import { useIsLargeText } from './theme/useIsLargeText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface StateAction {
   label: string;
@@ -30,13 +32,17 @@ export function StateView({
   primaryAction,
   secondaryAction,
 }: StateViewProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const isFailure = illustration === 'error' || illustration === 'unavailable';
+  useAnnouncement(isFailure ? title : null);
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow items-center justify-center px-6 py-8">
       <View className="w-full max-w-[300px] items-center gap-1.5">
-        <Illustration name={illustration} />
+        {!isLargeText && <Illustration name={illustration} />}
         <AppText role="heading" variant="header" weight="semibold" className="w-full text-center">
           {title}
         </AppText>

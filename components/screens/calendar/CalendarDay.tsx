@@ -39,7 +39,10 @@ export function CalendarDay({ date, marking = {}, onPress }: CalendarDayProps): 
         {dots.map(({ key, color }) => (
           <View
             key={key}
-            className="h-[5px] w-[5px] rounded-full"
+            className={joinClassNames(
+              'h-[5px] rounded-full',
+              key === 'deadline' ? 'w-[10px]' : 'w-[5px]'
+            )}
             style={{ backgroundColor: color }}
           />
         ))}

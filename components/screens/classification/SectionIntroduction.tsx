@@ -15,7 +15,7 @@ export function SectionIntroduction({
 }: SectionIntroductionProps): ReactElement {
   return (
     <View className="gap-1">
-      <SectionHeader title={title} color="foreground" />
+      <SectionHeader title={title} />
       <AppText variant="caption" color="muted" className="px-1">
         {description}
       </AppText>

@@ -11,6 +11,22 @@ import { useDayFormatter } from '~/hooks/useDayFormatter';
 import { useSession } from '~/hooks/useSession';
 import { isTaskOverdue } from '~/lib/tasks/taskSections';
 
+function DeadlineLabel({ text, isOverdue }: { text: string; isOverdue: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="max-w-full flex-row items-center gap-1">
+      {isOverdue && <Icon name="alert-circle" size={14} color="danger" />}
+      <AppText
+        variant="caption"
+        color={isOverdue ? 'danger' : 'muted'}
+        aria-label={isOverdue ? `${t('tasks.sections.overdue')}, ${text}` : undefined}
+        className="shrink">
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 interface TaskTimesProps {
   task: Task;
   now: Date;
@@ -37,9 +53,10 @@ export function TaskTimes({ task, now }: TaskTimesProps): ReactElement {
   return (
     <>
       {dueAt && (
-        <AppText variant="caption" color={isTaskOverdue(task, now) ? 'danger' : 'muted'}>
-          {isSameDay(dueAt, now) ? formatDayAndTime(dueAt) : formatDay(dueAt, 'weekdayDate')}
-        </AppText>
+        <DeadlineLabel
+          text={isSameDay(dueAt, now) ? formatDayAndTime(dueAt) : formatDay(dueAt, 'weekdayDate')}
+          isOverdue={isTaskOverdue(task, now)}
+        />
       )}
       {hasActiveReminder && (
         <View className="max-w-full flex-row items-center gap-1">

@@ -40,10 +40,15 @@ export function ConfirmDialog({
             <ScrollView
               alwaysBounceVertical={false}
               contentContainerClassName="gap-2 px-5 pb-1 pt-6">
-              <AppText role="heading" variant="header" weight="semibold" className="text-center">
+              <AppText
+                role="heading"
+                variant="header"
+                weight="semibold"
+                maxScale={1.4}
+                className="text-center">
                 {title}
               </AppText>
-              <AppText color="muted" className="text-center">
+              <AppText color="muted" maxScale={1.4} className="text-center">
                 {message}
               </AppText>
             </ScrollView>
