@@ -9,7 +9,7 @@ import type { EncryptedStorage } from '~/database/EncryptedStorage';
 import { type Backend, generateId } from '~/platform/backend';
 import { toAppError } from '~/platform/toAppError';
 
-export type Delivery =
+type Delivery =
   | { status: 'sending' }
   | { status: 'sent'; messageId: string }
   | { status: 'failed'; errorCode: ErrorCode };

@@ -15,7 +15,8 @@ import { type MediaKey, type Recording, recordingSchema } from '~/api/model/reco
 import type { QueryListener } from '~/database/createFirestoreListener';
 import type { QueryDefinition } from '~/database/query';
 import { type Backend, invokeCallable } from '~/platform/backend';
-import { toAppError } from '~/platform/toAppError';
+
+import { isPermissionDenied } from './isPermissionDenied';
 
 /** Slightly longer than the server's own limit for a caption. */
 const CAPTION_TIMEOUT_MS = 25_000;
@@ -98,7 +99,7 @@ async function readRecording(
       : null;
   } catch (cause) {
     // The rules let every member read a recording, including a missing one.
-    throw toAppError(cause).code === 'permission-denied'
+    throw isPermissionDenied(cause)
       ? new AppError('not-member', `groupId=${key.groupId} is not readable`, { cause })
       : cause;
   }

@@ -24,7 +24,9 @@ import {
 import { defineMutation, type MutationDefinition } from '~/database/mutation';
 import type { QueryDefinition } from '~/database/query';
 import type { Backend } from '~/platform/backend';
-import { toAppError } from '~/platform/toAppError';
+
+import { sendCreationOnce } from './createEntityOnce';
+import { isPermissionDenied } from './isPermissionDenied';
 
 const completionSchema = z.object({
   groupId: idSchema,
@@ -58,27 +60,17 @@ export function getStudyProgressQuery(groupId: string): QueryDefinition<StudyPro
   };
 }
 
-/**
- * Uses one batch, because each separate write would cause a snapshot and a render. The rules refuse
- * a repeated batch after a reorder, so a refusal with a unit present means an earlier success.
- */
+/** Uses one batch, because each separate write would cause a snapshot and a render. */
 async function createUnitsOnce({ firestore }: Backend, units: StudyUnit[]): Promise<void> {
+  const [firstUnit] = units;
+  if (!firstUnit) {
+    return;
+  }
   const batch = writeBatch(firestore);
   for (const unit of units) {
     batch.set(doc(firestore, getUnitPath(unit)), omit(unit, ['id']));
   }
-  try {
-    await batch.commit();
-  } catch (error) {
-    const [firstUnit] = units;
-    if (!firstUnit || toAppError(error).code !== 'permission-denied') {
-      throw error;
-    }
-    const storedUnit = await getDocFromServer(doc(firestore, getUnitPath(firstUnit)));
-    if (!storedUnit.exists()) {
-      throw error;
-    }
-  }
+  await sendCreationOnce(doc(firestore, getUnitPath(firstUnit)), () => batch.commit());
 }
 
 export const createStudyUnitsMutation = defineMutation({
@@ -149,7 +141,7 @@ export const setUnitCompletionMutation = defineMutation({
     try {
       await writeCompletion(backend, completion);
     } catch (error) {
-      if (toAppError(error).code !== 'permission-denied') {
+      if (!isPermissionDenied(error)) {
         throw error;
       }
       // The rules limit the length of `completedUnitIds`, and ids of deleted units count.

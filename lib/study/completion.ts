@@ -2,7 +2,7 @@ import { clamp, orderBy } from 'es-toolkit';
 
 import type { StudyProgress, StudyUnit } from '~/api/model/study';
 
-export interface CompletionChange {
+interface CompletionChange {
   unitId: string;
   isCompleted: boolean;
 }

@@ -6,16 +6,13 @@ import { addMessage } from '~/api/service/chat';
 import { DEV_PORTS } from '~/dev/config';
 
 import { adminFirestore } from '../support/admin';
-import { createTestGroup } from '../support/createTestGroup';
-import { createTestUser } from '../support/createTestUser';
 import { writeMessages } from '../support/writeMessages';
+import { createTeam } from './support/createTeam';
 import { expect, restartApp, setOffline, test } from './support/fixtures';
 import { pressButton } from './support/pressButton';
 
-async function createTeam() {
-  const emma = await createTestUser({ displayName: 'Emma' });
-  const minsu = await createTestUser({ displayName: 'Minsu' });
-  const { groupId } = await createTestGroup({ admin: emma, members: [minsu] });
+async function createChatTeam() {
+  const { groupId, emma, minsu } = await createTeam();
   function sendAsMinsu(text: string) {
     return addMessage(minsu.backend, { groupId, userId: minsu.userId }, text);
   }
@@ -52,7 +49,7 @@ function scrollUpUntilVisible(page: Page, text: string) {
 }
 
 test('older history loads on scroll without moving the visible messages', async ({ openApp }) => {
-  const { emma, minsu, groupId } = await createTeam();
+  const { emma, minsu, groupId } = await createChatTeam();
   await writeMessages(groupId, minsu.userId, 60);
   const page = await openChat(await openApp(emma));
   await expect(getMessage(page, 'Message 60')).toBeInViewport();
@@ -70,7 +67,7 @@ test('older history loads on scroll without moving the visible messages', async 
 test('the chat opens at the unread marker, and jumps to the latest message', async ({
   openApp,
 }) => {
-  const { emma, minsu, groupId } = await createTeam();
+  const { emma, minsu, groupId } = await createChatTeam();
   await adminFirestore
     .doc(getEntityPath(groupId, 'members', emma.userId))
     .update({ joinedAt: subDays(new Date(), 1) });
@@ -86,7 +83,7 @@ test('the chat opens at the unread marker, and jumps to the latest message', asy
 test('the typing indicator appears and expires on a phone whose clock is ahead', async ({
   openApp,
 }) => {
-  const { emma, minsu } = await createTeam();
+  const { emma, minsu } = await createChatTeam();
   const reader = await openChat(await openApp(emma));
   await reader.clock.setSystemTime(addHours(new Date(), 0.5));
   const writer = await openChat(await openApp(minsu));
@@ -98,7 +95,7 @@ test('the typing indicator appears and expires on a phone whose clock is ahead',
 });
 
 test('reading on one device clears the unread count on the other', async ({ openApp }) => {
-  const { emma, sendAsMinsu } = await createTeam();
+  const { emma, sendAsMinsu } = await createChatTeam();
   const phone = await openApp(emma);
   const tablet = await openApp(emma);
   await sendAsMinsu('First');
@@ -114,7 +111,7 @@ test('reading on one device clears the unread count on the other', async ({ open
 test('offline after a restart, history and the draft remain and Send is disabled', async ({
   openApp,
 }) => {
-  const { emma, sendAsMinsu } = await createTeam();
+  const { emma, sendAsMinsu } = await createChatTeam();
   await sendAsMinsu('See you at ten');
   const page = await openChat(await openApp(emma));
   await expect(getMessage(page, 'See you at ten')).toBeVisible();
@@ -132,7 +129,7 @@ test('offline after a restart, history and the draft remain and Send is disabled
 test('a message sent on a stalled network outlives its screen and arrives once', async ({
   openApp,
 }) => {
-  const { emma, groupId } = await createTeam();
+  const { emma, groupId } = await createChatTeam();
   const page = await openChat(await openApp(emma));
   await expect(page.getByText('No messages yet')).toBeVisible();
   const firestoreUrlPattern = new RegExp(`:${DEV_PORTS.firestore}/`);
@@ -152,7 +149,7 @@ test('a message sent on a stalled network outlives its screen and arrives once',
 });
 
 test('sending during Hangul composition keeps the last syllable', async ({ openApp }) => {
-  const { emma } = await createTeam();
+  const { emma } = await createChatTeam();
   const page = await openChat(await openApp(emma));
   await getComposer(page).fill('안녕하세');
   const devTools = await page.context().newCDPSession(page);

@@ -42,9 +42,7 @@ function setVisibility(page: Page, visibilityState: 'hidden' | 'visible') {
   }, visibilityState);
 }
 
-test('acceptance check 3: a spoken deadline becomes a task with its source', async ({
-  openApp,
-}) => {
+test('acceptance 3: a spoken deadline becomes a task with its source', async ({ openApp }) => {
   const { groupId, emma, minsu } = await createTeam();
   const tuesdayMorning = new Date('2025-01-07T08:00+09:00');
   const mediaKey = await createRecording(emma, groupId, {
@@ -66,9 +64,7 @@ test('acceptance check 3: a spoken deadline becomes a task with its source', asy
   await expect(page.getByTestId('active-line')).toHaveText('Minsu sends the report by Friday.');
 });
 
-test('acceptance check 9: a reminder fires in the background and opens its task', async ({
-  openApp,
-}) => {
+test('acceptance 9: a reminder fires in the background and opens its task', async ({ openApp }) => {
   const { groupId, minsu } = await createTeam();
   const task = await writeTask({ groupId, ownerId: minsu.userId, dueAt: addDays(new Date(), 3) });
   const page = await openApp(minsu);

@@ -35,7 +35,7 @@ function getOption(page: Page, name: string) {
   return page.getByRole('radio', { name });
 }
 
-test('acceptance check 7: a closed poll shows the final votes and disables voting', async ({
+test('acceptance 7: a closed poll shows the final votes and disables voting', async ({
   openApp,
 }) => {
   const { emma, minsu } = await createTeam();
@@ -60,7 +60,7 @@ test('acceptance check 7: a closed poll shows the final votes and disables votin
   await expect(memberPage.getByText('Winner: Rooftop')).toBeVisible();
 });
 
-test('acceptance check 8: a chat message appears on the other device', async ({ openApp }) => {
+test('acceptance 8: a chat message appears on the other device', async ({ openApp }) => {
   const { emma, minsu } = await createTeam();
   const senderPage = await openTab(await openApp(emma), 'Chat');
   const receiverPage = await openTab(await openApp(minsu), 'Chat');
@@ -71,7 +71,7 @@ test('acceptance check 8: a chat message appears on the other device', async ({ 
   await expect(receiverPage.getByText('회의록 올렸어요', { exact: true })).toBeVisible();
 });
 
-test('acceptance check 12: one of four units done shows 25%', async ({ openApp }) => {
+test('acceptance 12: one of four units done shows 25%', async ({ openApp }) => {
   const { emma, minsu } = await createTeam('study');
   const emmaPage = await openTab(await openApp(emma), 'Documents');
   const minsuPage = await openTab(await openApp(minsu), 'Documents');

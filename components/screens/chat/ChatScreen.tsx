@@ -21,7 +21,7 @@ import { TypingIndicator } from './TypingIndicator';
 export function ChatScreen({ groupId }: GroupTabProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlatList<ChatRow>>(null);
-  const getMember = useMemberLookup(groupId);
+  const getMemberLabel = useMemberLookup(groupId);
   const history = useChatHistory(groupId);
   const outgoingMessages = useOutgoingMessages(groupId, history);
   const firstUnreadId = useFirstUnreadId(groupId, history);
@@ -35,7 +35,7 @@ export function ChatScreen({ groupId }: GroupTabProps): ReactElement {
       {outgoingMessages.map((message) => (
         <OutgoingMessageRow key={message.localId} groupId={groupId} message={message} />
       ))}
-      <TypingIndicator getMember={getMember} userIds={typingUserIds} />
+      <TypingIndicator getMember={getMemberLabel} userIds={typingUserIds} />
     </View>
   );
 
@@ -44,7 +44,7 @@ export function ChatScreen({ groupId }: GroupTabProps): ReactElement {
       {hasMessages ? (
         <MessageList
           listRef={listRef}
-          getMember={getMember}
+          getMember={getMemberLabel}
           history={history}
           firstUnreadId={firstUnreadId}
           footer={footer}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
 import { useAnnouncement } from '~/components/ui/useAnnouncement';
-import { useConfirm } from '~/components/ui/useConfirm';
+import { useConfirmDeletion } from '~/components/ui/useConfirmDeletion';
 import { useChatSender } from '~/hooks/useChatSender';
 import { useIsOnline } from '~/hooks/useRuntime';
 import type { OutgoingMessage } from '~/stores/ChatSender';
@@ -22,18 +22,16 @@ export function OutgoingMessageRow({
   message: { localId, text, delivery },
 }: OutgoingMessageRowProps): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const isOnline = useIsOnline();
   const sender = useChatSender(groupId);
   const hasFailed = delivery.status === 'failed';
   useAnnouncement(hasFailed ? t('chat.failed') : null);
 
   async function discardMessage(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('chat.discard.title'),
       message: t('chat.discard.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) {
       sender.removeMessage(localId);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { StudyUnit } from '~/api/model/study';
 import { useMemberLookup } from '~/components/shared/useMemberLookup';
+import { CardSegment } from '~/components/ui/CardSegment';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { Spinner } from '~/components/ui/Spinner';
 import { LIST_CONTENT_STYLE } from '~/components/ui/theme/layout';
@@ -11,7 +12,6 @@ import { useSession } from '~/hooks/useSession';
 import { type GroupProgress, useMemberPercentages } from '~/hooks/useStudyProgress';
 import type { MemberPercentage } from '~/lib/study/completion';
 
-import { CardSegment } from './CardSegment';
 import { MemberProgressRow } from './MemberProgressRow';
 import { SummaryCard } from './SummaryCard';
 import { UnitCheckbox } from './UnitCheckbox';
@@ -49,7 +49,7 @@ export function ProgressList({
 }: ProgressListProps): ReactElement {
   const { t } = useTranslation();
   const { userId } = useSession();
-  const getMember = useMemberLookup(groupId);
+  const getMemberLabel = useMemberLookup(groupId);
   const members = useMemberPercentages(progress);
   const { units, completedUnitIds, pendingUnitIds, summary } = progress;
 
@@ -77,7 +77,7 @@ export function ProgressList({
         return (
           <CardSegment index={item.index} rowCount={members.length}>
             <MemberProgressRow
-              member={getMember(item.id)}
+              member={getMemberLabel(item.id)}
               isCurrentUser={item.id === userId}
               percentage={item.percentage}
             />

@@ -2,12 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
+import { CardSegment } from '~/components/ui/CardSegment';
 import { Divider } from '~/components/ui/Divider';
 import { joinClassNames } from '~/components/ui/joinClassNames';
 import { PendingBadge } from '~/components/ui/PendingBadge';
 import { PressableBox } from '~/components/ui/PressableBox';
-
-import { CardSegment } from './CardSegment';
 
 interface UnitRowProps {
   title: string;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StudyUnit } from '~/api/model/study';
-import { useConfirm } from '~/components/ui/useConfirm';
+import { useConfirmDeletion } from '~/components/ui/useConfirmDeletion';
 import { useToast } from '~/components/ui/useToast';
 import { useErrorMessage } from '~/hooks/useErrorMessage';
 import { useStudyActions } from '~/hooks/useStudyActions';
@@ -16,18 +16,16 @@ interface UnitDeletion {
 /** Several deletions can run at once, which `useAction` does not allow. */
 export function useDeleteUnit(groupId: string): UnitDeletion {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const { deleteUnit } = useStudyActions(groupId);
   const [deletingUnitIds, setDeletingUnitIds] = useState<string[]>([]);
 
   async function requestDeletion(unit: StudyUnit): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('progress.delete.title'),
       message: t('progress.delete.message', { title: unit.title }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) {
       return;

@@ -16,7 +16,7 @@ import { type TaskLabelKind, TaskListRow } from './TaskListRow';
 
 type ListItem =
   | { type: 'header'; key: TaskSectionName }
-  | { type: 'task'; key: string; task: Task; isFirst: boolean; isLast: boolean };
+  | { type: 'task'; key: string; task: Task; rowIndex: number; rowCount: number };
 
 interface TaskListProps {
   tasks: Task[];
@@ -26,12 +26,12 @@ interface TaskListProps {
 }
 
 function createListItems({ name, tasks }: TaskSection): ListItem[] {
-  const taskItems = tasks.map<ListItem>((task, index) => ({
+  const taskItems = tasks.map<ListItem>((task, rowIndex) => ({
     type: 'task',
     key: `${task.groupId}/${task.id}`,
     task,
-    isFirst: index === 0,
-    isLast: index === tasks.length - 1,
+    rowIndex,
+    rowCount: tasks.length,
   }));
   return [{ type: 'header', key: name }, ...taskItems];
 }
@@ -67,8 +67,8 @@ export function TaskList({
             now={now}
             labelKind={labelKind}
             isPending={pendingIds.has(item.task.id)}
-            isFirstInSection={item.isFirst}
-            isLastInSection={item.isLast}
+            rowIndex={item.rowIndex}
+            rowCount={item.rowCount}
           />
         )
       }

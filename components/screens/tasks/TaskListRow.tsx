@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Task } from '~/api/model/task';
 import { GroupLabel } from '~/components/shared/GroupLabel';
+import { CardSegment } from '~/components/ui/CardSegment';
 import { Divider } from '~/components/ui/Divider';
-import { joinClassNames } from '~/components/ui/joinClassNames';
 import { type SwipeAction, SwipeRow } from '~/components/ui/SwipeRow';
 import { useSession } from '~/hooks/useSession';
 
@@ -21,18 +20,18 @@ interface TaskListRowProps {
   now: Date;
   labelKind: TaskLabelKind;
   isPending: boolean;
-  isFirstInSection: boolean;
-  isLastInSection: boolean;
+  rowIndex: number;
+  rowCount: number;
 }
 
-/** One row of a section's card. The list is virtualised, so each row draws its part of the card. */
+/** The row at `rowIndex` of a section with `rowCount` tasks. */
 export const TaskListRow = memo(function TaskListRow({
   task,
   now,
   labelKind,
   isPending,
-  isFirstInSection,
-  isLastInSection,
+  rowIndex,
+  rowCount,
 }: TaskListRowProps): ReactElement {
   const { t } = useTranslation();
   const { userId } = useSession();
@@ -51,13 +50,8 @@ export const TaskListRow = memo(function TaskListRow({
 
   return (
     <SwipeRow key={task.id} actions={task.ownerId === userId ? [deleteAction] : []}>
-      <View
-        className={joinClassNames(
-          'bg-surface px-4',
-          isFirstInSection && 'rounded-t-card pt-1',
-          isLastInSection && 'rounded-b-card pb-1'
-        )}>
-        {!isFirstInSection && <Divider />}
+      <CardSegment index={rowIndex} rowCount={rowCount}>
+        {rowIndex > 0 && <Divider />}
         <TaskRow
           task={task}
           now={now}
@@ -65,7 +59,7 @@ export const TaskListRow = memo(function TaskListRow({
           label={labels[labelKind]}
           footer={<TaskSourceLink task={task} />}
         />
-      </View>
+      </CardSegment>
     </SwipeRow>
   );
 });

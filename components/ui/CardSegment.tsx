@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { joinClassNames } from '~/components/ui/joinClassNames';
+import { joinClassNames } from './joinClassNames';
 
 interface CardSegmentProps {
   index: number;
