@@ -52,7 +52,7 @@ async function askQuestion(page: Page, question: string): Promise<void> {
   await page.getByRole('button', { name: 'Send' }).click();
 }
 
-test('Ask in a group without documents finds no answer', async ({ openApp }) => {
+test('acceptance 5: Ask in a group without documents finds no answer', async ({ openApp }) => {
   const page = await openGroup(openApp, []);
 
   await askQuestion(page, 'What is the budget?');
@@ -71,7 +71,9 @@ test('a cited answer opens the document at its line', async ({ openApp }) => {
   await expect(page.getByTestId('active-line')).toBeInViewport();
 });
 
-test('search lists only the matching document, with the match highlighted', async ({ openApp }) => {
+test('acceptance 6: search lists only the matching document, with the match highlighted', async ({
+  openApp,
+}) => {
   const page = await openGroup(openApp, TYPED_DOCUMENTS);
 
   await page.getByRole('searchbox').fill('budget');

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   getDocumentReference,
   requireDocument,
@@ -32,6 +34,11 @@ const TYPED_BODY = `## 요약
 
 ## 결정 사항`;
 
+/** Every transcript line and speaker has a button of the same name. */
+function pressFirstButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
 test('minutes, transcript and player', async ({ openPhone, seed, language, t }) => {
   const { title } = await requireDocument(seed.group.groupId, `${language}-minutes`);
   const page = await openPhone(seed.admin);
@@ -46,28 +53,28 @@ test('minutes, transcript and player', async ({ openPhone, seed, language, t }) 
     .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'document-sources');
 
-  await pressButton(page, t('documentDetail.player.bookmarks'));
+  await pressFirstButton(page, t('documentDetail.player.bookmarks'));
   await captureScreen(page, 'document-bookmarks');
-  await pressButton(page, t('common.close'));
+  await pressFirstButton(page, t('common.close'));
 
   await page.getByRole('slider').tap();
   await page.getByRole('tab', { name: t('documentDetail.tabs.transcript') }).click();
   await expect(page.getByTestId('active-line')).toBeInViewport();
   await captureScreen(page, 'document-transcript');
 
-  await pressButton(page, t('documentDetail.transcript.lineActions'));
+  await pressFirstButton(page, t('documentDetail.transcript.lineActions'));
   await captureScreen(page, 'document-line-actions');
-  await pressButton(page, t('documentDetail.transcript.correctText'));
+  await pressFirstButton(page, t('documentDetail.transcript.correctText'));
   await expect(page.getByRole('textbox')).toBeVisible();
   await captureScreen(page, 'document-correct-line');
-  await pressButton(page, t('common.close'));
+  await pressFirstButton(page, t('common.close'));
 
-  await pressButton(page, /\d+%/);
+  await pressFirstButton(page, /\d+%/);
   await captureScreen(page, 'document-speaker');
-  await pressButton(page, t('common.close'));
+  await pressFirstButton(page, t('common.close'));
 
   await setOffline(page, true);
-  await pressButton(page, t('documentDetail.find.open'));
+  await pressFirstButton(page, t('documentDetail.find.open'));
   await page.getByRole('searchbox').fill(language === 'ko' ? '예산' : 'budget');
   await expect(page.getByTestId('highlight').first()).toBeVisible();
   await captureScreen(page, 'document-find-offline');
