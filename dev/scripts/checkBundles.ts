@@ -1,6 +1,6 @@
 /** Builds the production bundles and prints their sizes. Fails on a module from dev/ or tests/. */
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { sumBy } from 'es-toolkit';
