@@ -24,7 +24,8 @@ import {
 } from '~/api/model/version';
 import { isSameContent } from '~/lib/editor/content';
 import type { Backend } from '~/platform/backend';
-import { toAppError } from '~/platform/toAppError';
+
+import { isPermissionDenied } from './isPermissionDenied';
 
 export function getDocumentPath({ groupId, documentId }: DocumentKey): string {
   return getEntityPath(groupId, 'documents', documentId);
@@ -69,10 +70,6 @@ export function createVersion(
 
 function getVersionFields({ id, ...fields }: DocumentVersion): DocumentData {
   return { ...fields, createdAt: serverTimestamp() };
-}
-
-function isPermissionDenied(error: unknown): boolean {
-  return toAppError(error).code === 'permission-denied';
 }
 
 /** Creates a typed document and its version 1 in one batch. */

@@ -7,6 +7,7 @@ import { createNoteBody, createNoteSave, NOTE_SUMMARY, NOTE_TITLE } from '../sup
 import { writeNote } from '../support/writeNote';
 import { expect, restartApp, setOffline, test } from './support/fixtures';
 import { importFile } from './support/importFile';
+import { pressButton } from './support/pressButton';
 
 const PROCESSING_TIMEOUT_MS = 120_000;
 const TRANSCRIPT = `박지우 00:01
@@ -15,10 +16,6 @@ const TRANSCRIPT = `박지우 00:01
 김민수 00:12
 출시는 3월로 결정했어요.
 `;
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function getSummaryInput(page) {
   return page.getByRole('textbox', { name: 'Text', exact: true });
@@ -66,7 +63,9 @@ async function waitForStorageKey(page, keyPattern) {
     .toMatch(keyPattern);
 }
 
-test('restoring version 1 after two saves creates version 4 with its body', async ({ openApp }) => {
+test('acceptance 4: restoring version 1 after two saves creates version 4 with its body', async ({
+  openApp,
+}) => {
   const { member, groupName, readNote } = await createTeam();
   const page = await openApp(member);
   await openNote(page, groupName);

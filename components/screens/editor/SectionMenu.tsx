@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '~/components/ui/ActionSheet';
-import { useConfirm } from '~/components/ui/useConfirm';
+import { useConfirmDeletion } from '~/components/ui/useConfirmDeletion';
 import { hasText } from '~/lib/editor/formatContent';
 import { moveSection, removeSection } from '~/lib/editor/sectionEdits';
 import type { EditorSection, EditorUpdate } from '~/lib/editor/types';
@@ -22,18 +22,16 @@ export function SectionMenu({
   onClose,
 }: SectionMenuProps): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const section = sections.find(({ heading }) => heading.id === sectionId);
   const sectionName = section?.heading.text.trim() || t('editor.section.untitled');
 
   async function confirmAndRemove({ heading, blocks }: EditorSection): Promise<void> {
     const isConfirmed =
       !blocks.some(hasText) ||
-      (await confirm({
+      (await confirmDeletion({
         title: t('editor.section.deleteTitle'),
         message: t('editor.section.deleteMessage', { section: sectionName }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
       }));
     if (isConfirmed) {
       updateState((state) => removeSection(state, heading.id));
