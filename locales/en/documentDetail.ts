@@ -47,8 +47,8 @@ export const documentDetail: typeof korean = {
   },
   speakers: {
     listLabel: 'Speakers: {{names}}',
-    chipLabel: '{{name}}, {{percentage}}% of the talk, edit speaker',
-    talkShare: 'Share of the talk',
+    chipLabel: '{{name}}, {{percentage}}% of talk time, edit speaker',
+    talkShare: 'Talk time',
     rename: 'Rename',
     nameLabel: 'Speaker name',
     linkTitle: 'Link to a member',

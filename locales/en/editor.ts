@@ -40,7 +40,7 @@ export const editor: typeof korean = {
     description: 'You can edit this document once its minutes are written.',
   },
   draft: {
-    restored: "This is the draft that you haven't saved yet.",
+    restored: 'Your unsaved draft was restored.',
     kept: 'Draft kept on this phone',
     closeTitle: "You haven't saved yet",
     keep: 'Keep draft',

@@ -44,7 +44,7 @@ export const groups: typeof korean = {
     title: 'Create group',
     header: 'New group',
     name: 'Group name',
-    namePlaceholder: 'For example, Launch team',
+    namePlaceholder: 'e.g. Launch team',
     type: 'Type',
     submit: 'Create',
   },

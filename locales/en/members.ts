@@ -18,13 +18,13 @@ export const members: typeof korean = {
     question: 'Replace the invite code?',
     message: 'The code and links you have already sent will stop working. Current members stay.',
     confirm: 'Replace',
-    done: 'The invite code was replaced.',
+    done: 'The invite code was replaced',
   },
   aliases: {
     title: 'Edit aliases',
     description: 'Other names used in meetings',
     label: 'Aliases',
-    placeholder: 'For example, Minsu, 김 팀장',
+    placeholder: 'e.g. Minsu, 김 팀장',
     hint: 'Separate them with commas. A task given to one of these names in a meeting goes to this member.',
     footer:
       'Add the names used in meetings as aliases, so that action items reach the right person.',
@@ -50,7 +50,7 @@ export const members: typeof korean = {
     message:
       'They lose access at once, and their open tasks become unassigned. What they shared stays. The invite code is replaced.',
     confirm: 'Remove',
-    done: '{{name}} was removed.',
+    done: '{{name}} was removed',
   },
   rename: {
     title: 'Rename group',
@@ -65,7 +65,7 @@ export const members: typeof korean = {
     lastMember: 'You are the last member, so leaving deletes the group.',
     confirm: 'Leave',
     confirmDeletion: 'Leave and delete',
-    done: 'You left the group.',
+    done: 'You left the group',
   },
   delete: {
     title: 'Delete group',
@@ -73,6 +73,6 @@ export const members: typeof korean = {
     question: 'Delete this group for everyone?',
     message:
       'All recordings, documents, tasks, events, posts and messages in “{{groupName}}” will be lost for good.',
-    done: 'The group was deleted.',
+    done: 'The group was deleted',
   },
 };

@@ -10,7 +10,7 @@ export const notifications: typeof korean = {
   empty: {
     title: 'No notifications yet',
     description: 'Finished minutes, deadlines, events and new notices will appear here.',
-    action: 'Choose what you get',
+    action: 'Notification settings',
   },
   kinds: {
     minutesReady: 'The minutes are ready',

@@ -20,7 +20,7 @@ export const progress: typeof korean = {
   add: {
     title: 'Add units',
     label: 'Unit names',
-    placeholder: 'For example, Binary search',
+    placeholder: 'e.g. Binary search',
     hint: 'One unit per line. You can paste a table of contents.',
     titleTooLong: 'Keep each line to 200 characters or fewer.',
     tooManyUnits: 'A group can have up to 500 units.',

@@ -34,7 +34,7 @@ export const record: typeof korean = {
     silent: 'No sound',
     interrupted: 'Paused for a call',
     paused: 'Paused',
-    failed: 'Recording paused',
+    failed: 'Microphone stopped',
   },
   recorder: {
     elapsedTime: 'Recorded time {{time}}',
@@ -52,7 +52,7 @@ export const record: typeof korean = {
   discard: {
     action: 'Discard recording',
     title: 'Discard this recording?',
-    message: 'The audio and bookmarks so far will be deleted. This cannot be undone.',
+    message: "The audio and bookmarks so far will be deleted. This can't be undone.",
   },
   notices: {
     silent: 'No sound. Recording continues when the microphone is free.',
@@ -119,7 +119,7 @@ export const record: typeof korean = {
         pending: 'Summary and tasks',
         running: 'Writing the minutes',
         complete: 'Minutes written',
-        failed: 'Minutes failed',
+        failed: 'Summary failed',
       },
       translate: {
         pending: 'Translation',
@@ -144,9 +144,9 @@ export const record: typeof korean = {
         'The audio did not reach the server. It uploads again when Doran is opened on the phone that recorded it.',
       'audio-unreadable': 'The audio file is damaged, or its format is not supported.',
       'audio-too-long': 'The audio is longer than 3 hours. Split it and import each part.',
-      'transcription-failed': 'We could not transcribe this recording. The audio is safe.',
-      'minutes-failed': 'We could not write the minutes. You can still read the transcript.',
-      'translation-failed': 'We could not finish the translation. You can still read the original.',
+      'transcription-failed': "Couldn't transcribe this recording. The audio is safe.",
+      'minutes-failed': "Couldn't write the minutes. You can still read the transcript.",
+      'translation-failed': "Couldn't finish the translation. You can still read the original.",
       'processing-stalled': 'Processing took too long and was stopped. The audio is safe.',
     },
   },
@@ -159,7 +159,7 @@ export const record: typeof korean = {
     moveHint: 'Everyone in the group you choose can hear and read this recording.',
     moved: 'Recording moved.',
     deleteTitle: 'Delete this recording?',
-    deleteMessage: '“{{title}}” is only on this phone. Deleting it cannot be undone.',
+    deleteMessage: "“{{title}}” is only on this phone. Deleting it can't be undone.",
   },
   microphoneDenied: {
     title: 'Allow microphone access',

@@ -13,5 +13,5 @@ export async function removeMember(
   await page.getByRole('button', { name: displayName }).click();
   await pressButton(page, 'Remove from group');
   await pressButton(page, 'Remove');
-  await expect(page.getByText(`${displayName} was removed.`)).toBeVisible();
+  await expect(page.getByText(`${displayName} was removed`)).toBeVisible();
 }
