@@ -14,7 +14,12 @@ export function createTaskFields({ groupId = 'team', ownerId = 'jiwoo', ...field
   };
 }
 
-export function createEventFields({ startAt, endAt, ...fields }) {
+interface EventFields extends Record<string, unknown> {
+  startAt: Date | string | number;
+  endAt: Date | string | number;
+}
+
+export function createEventFields({ startAt, endAt, ...fields }: EventFields) {
   return {
     groupId: 'team',
     title: 'Design review',

@@ -4,7 +4,7 @@ export const SCREEN_GUTTER = 16;
 export const CARD_GAP = 12;
 
 /** Bottom padding that lets the last row scroll clear of `FloatingAddButton`. */
-export const FLOATING_BUTTON_CLEARANCE = 96;
+const FLOATING_BUTTON_CLEARANCE = 96;
 
 /** `contentContainerStyle` for a full-screen list. */
 export const LIST_CONTENT_STYLE = {
