@@ -171,7 +171,7 @@ describe('updateSegment', () => {
   it('moves the talk time to the new speaker', async () => {
     const harness = await processImport();
 
-    await applyChanges(harness, 0, { speakerLabel: '민수' });
+    await applyChanges(harness, 0, { speakerLabel: '1' });
 
     const { speakers } = await harness.getDocument();
     expect(speakers.map(({ talkTimeMs }) => talkTimeMs)).toEqual([0, 6000, 1000]);
