@@ -23,7 +23,7 @@ function formatKoreanHeadlines({
     minutesReady: '회의록이 완성됐어요',
     processingFailed: '녹음을 처리하지 못했어요. 눌러서 확인해 주세요.',
     taskAssigned: actorName ? `${name} 님이 할 일을 맡겼어요` : '새 할 일을 맡게 됐어요',
-    taskDue: '24시간 안에 마감되는 할 일이 있어요',
+    taskDue: '기한이 24시간 안으로 다가온 할 일이 있어요',
     eventStarting: `${remainingMinutes}분 뒤에 일정이 시작돼요`,
     noticePosted: `${name} 님이 공지를 올렸어요`,
     pollOpened: `${name} 님이 투표를 시작했어요`,
