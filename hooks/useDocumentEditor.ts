@@ -22,7 +22,7 @@ export interface EditorOptions {
   initialDraft: DocumentDraft | null;
 }
 
-export interface DocumentEditor {
+interface DocumentEditor {
   state: EditorState;
   /** Has a stable identity. */
   updateState: (update: EditorUpdate) => void;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import type { ZodType } from 'zod';
 
+import { useErrorMessage } from '~/hooks/useErrorMessage';
 import { getValidationMessage } from '~/locales/getValidationMessage';
 
 import { BottomSheet } from './BottomSheet';
@@ -22,7 +23,6 @@ interface TextPromptSheetProps {
   schema: ZodType<string>;
   /** Receives the parsed text. The sheet closes if it resolves, and shows the error if it rejects. */
   onSubmit: (text: string) => unknown;
-  getErrorMessage: (error: unknown) => string;
   onClose: () => void;
 }
 
@@ -33,12 +33,12 @@ export function TextPromptSheet({
   submitLabel,
   schema,
   onSubmit,
-  getErrorMessage,
   onClose,
   ...fieldProps
 }: TextPromptSheetProps): ReactElement {
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
+  const getErrorMessage = useErrorMessage();
   const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string>();

@@ -13,6 +13,8 @@ import { TextPromptSheet } from './TextPromptSheet';
 import { useConfirm } from './useConfirm';
 import { useToast } from './useToast';
 
+jest.mock('~/hooks/useErrorMessage', () => ({ useErrorMessage: () => () => 'Saving failed.' }));
+
 jest.useFakeTimers();
 
 async function advanceTime(durationMs: number) {
@@ -129,7 +131,6 @@ describe('TextPromptSheet', () => {
         label="Name"
         schema={z.string().trim().min(1, 'Enter a name.')}
         onSubmit={onSubmit}
-        getErrorMessage={() => 'Saving failed.'}
         onClose={onClose}
       />
     );

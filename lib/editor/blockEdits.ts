@@ -3,7 +3,7 @@ import type { EditorBlock, EditorPart, EditorSection, EditorState, MoveOffset } 
 /** Includes the blank lines that follow the line break. */
 const LINE_BREAK_PATTERN = /[\r\n](?:\s*[\r\n])?/;
 
-export interface BlockPosition {
+interface BlockPosition {
   sectionId: number;
   blockIndex: number;
 }

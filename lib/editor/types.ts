@@ -1,5 +1,5 @@
 /** What a part was parsed from, so that an unchanged part is saved exactly as it was. */
-export interface PartSource {
+interface PartSource {
   text: string;
   markdown: string;
   /** The whitespace between the part with `previousId` and this part. */
@@ -16,12 +16,12 @@ export interface EditorPart {
   source: PartSource | null;
 }
 
-export interface TextBlock extends EditorPart {
+interface TextBlock extends EditorPart {
   kind: 'text';
 }
 
 /** One line of a list. */
-export interface PointBlock extends EditorPart {
+interface PointBlock extends EditorPart {
   kind: 'point';
   /** The Markdown before the text, such as `- `. */
   marker: string;

@@ -1,7 +1,7 @@
 const HEADING_LINE_PATTERN = /^## ([^\r\n]*)(\r?\n|)$/;
 const CODE_FENCE_PATTERN = /^```+[^`]*$/;
 
-export interface MarkdownSection {
+interface MarkdownSection {
   /** The Markdown after `## `; `null` for the text before the first heading. */
   heading: string | null;
   /** The Markdown between `heading` and the next heading, including the line breaks around it. */

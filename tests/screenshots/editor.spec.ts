@@ -7,7 +7,7 @@ import { createNoteSave, NOTE_TITLE } from '../support/noteFixtures';
 import { writeNote } from '../support/writeNote';
 import { captureScreen, expect, setOffline, test } from './support/fixtures';
 
-function pressButton(page, name) {
+function pressLastButton(page, name) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
@@ -19,40 +19,43 @@ test('editor, draft and history', async ({ openPhone, seed, language, t }) => {
   await page.getByRole('button', { name }).click();
   await page.getByRole('button', { name: meeting.title }).first().click();
 
-  await pressButton(page, t('common.edit'));
+  await pressLastButton(page, t('common.edit'));
   await captureScreen(page, 'editor');
   const point = page.getByRole('textbox', { name: t('editor.point.label') }).nth(3);
   await point.fill(`${await point.inputValue()} (3~5)`);
   await point.evaluate((input) => input.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'editor-point');
-  await pressButton(page, t('editor.section.add'));
+  await pressLastButton(page, t('editor.section.add'));
   await captureScreen(page, 'editor-new-section');
-  await pressButton(page, t('editor.section.options', { section: t('editor.section.untitled') }));
+  await pressLastButton(
+    page,
+    t('editor.section.options', { section: t('editor.section.untitled') })
+  );
   await captureScreen(page, 'editor-section-menu');
-  await pressButton(page, t('editor.section.delete'));
+  await pressLastButton(page, t('editor.section.delete'));
   await expect(page.getByRole('dialog')).toBeHidden();
-  await pressButton(page, t('common.close'));
+  await pressLastButton(page, t('common.close'));
   await captureScreen(page, 'editor-close');
   await page.getByRole('button', { name: t('editor.draft.keep') }).click();
-  await pressButton(page, t('common.edit'));
+  await pressLastButton(page, t('common.edit'));
   await expect(page.getByText(t('editor.draft.restored'))).toBeVisible();
   await captureScreen(page, 'editor-draft');
-  await pressButton(page, t('common.close'));
+  await pressLastButton(page, t('common.close'));
   await page
     .getByRole('dialog')
     .getByRole('button', { name: t('editor.draft.discard') })
     .click();
-  await pressButton(page, t('common.back'));
+  await pressLastButton(page, t('common.back'));
 
   await page.getByRole('button', { name: note.title }).first().click();
-  await pressButton(page, t('documentDetail.actions.history'));
+  await pressLastButton(page, t('documentDetail.actions.history'));
   await expect(page.getByText(t('editor.history.current'))).toBeVisible();
   await captureScreen(page, 'version-history');
   await page.getByRole('button', { name: t('editor.history.version', { version: 2 }) }).click();
   await expect(page.getByText(t('editor.diff.added'), { exact: true })).toBeVisible();
   await captureScreen(page, 'version-changes');
   await page.getByRole('tab', { name: t('editor.version.fullText') }).click();
-  await pressButton(page, t('editor.restore.action'));
+  await pressLastButton(page, t('editor.restore.action'));
   await captureScreen(page, 'version-restore');
 });
 
@@ -67,7 +70,7 @@ test('conflict and new document', async ({ openPhone, t }) => {
   await page.getByRole('button', { name }).click();
   await page.getByRole('button', { name: NOTE_TITLE }).click();
 
-  await pressButton(page, t('common.edit'));
+  await pressLastButton(page, t('common.edit'));
   await page
     .getByRole('textbox', { name: t('editor.point.label') })
     .last()
@@ -79,18 +82,18 @@ test('conflict and new document', async ({ openPhone, t }) => {
   );
   await expect(page.getByText(t('editor.stale'))).toBeVisible();
   await captureScreen(page, 'editor-stale');
-  await pressButton(page, t('common.save'));
+  await pressLastButton(page, t('common.save'));
   await expect(page.getByRole('button', { name: t('editor.conflict.keep') })).toBeEnabled();
   await captureScreen(page, 'conflict');
-  await pressButton(page, t('common.close'));
+  await pressLastButton(page, t('common.close'));
   await captureScreen(page, 'conflict-notice');
-  await pressButton(page, t('common.edit'));
+  await pressLastButton(page, t('common.edit'));
   await captureScreen(page, 'conflict-blocks-editing');
-  await pressButton(page, t('common.close'));
-  await pressButton(page, t('common.back'));
+  await pressLastButton(page, t('common.close'));
+  await pressLastButton(page, t('common.back'));
 
   await setOffline(page, true);
-  await pressButton(page, t('documents.add.title'));
+  await pressLastButton(page, t('documents.add.title'));
   await page.getByRole('button', { name: t('documents.add.template') }).click();
   await page
     .getByRole('dialog')
@@ -100,13 +103,13 @@ test('conflict and new document', async ({ openPhone, t }) => {
   await page
     .getByRole('textbox', { name: t('editor.text.label'), exact: true })
     .fill('3~5명 10~12시\n<b>x</b>');
-  await pressButton(page, t('common.save'));
+  await pressLastButton(page, t('common.save'));
   await captureScreen(page, 'editor-invalid');
   await page
     .getByRole('textbox', { name: t('editor.title') })
     .fill('기초 통계 4주차: Variance, standard deviation and outliers');
-  await pressButton(page, t('common.save'));
+  await pressLastButton(page, t('common.save'));
   await captureScreen(page, 'document-created-offline');
-  await pressButton(page, t('documentDetail.actions.history'));
+  await pressLastButton(page, t('documentDetail.actions.history'));
   await captureScreen(page, 'version-history-pending');
 });

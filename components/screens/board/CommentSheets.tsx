@@ -6,7 +6,6 @@ import { useToastAction } from '~/components/shared/useToastAction';
 import { ActionSheet, type SheetAction } from '~/components/ui/ActionSheet';
 import { TextPromptSheet } from '~/components/ui/TextPromptSheet';
 import { useConfirmDeletion } from '~/components/ui/useConfirmDeletion';
-import { useErrorMessage } from '~/hooks/useErrorMessage';
 import { useCommentMutations } from '~/hooks/usePosts';
 
 interface CommentSheetsProps {
@@ -23,7 +22,6 @@ export function CommentSheets({
   onCloseMenu,
 }: CommentSheetsProps): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const confirmDeletion = useConfirmDeletion();
   const { updateComment, deleteComment } = useCommentMutations(groupId);
   const [editedComment, setEditedComment] = useState<PostComment | null>(null);
@@ -72,7 +70,6 @@ export function CommentSheets({
         multiline
         schema={commentBodySchema}
         onSubmit={saveBody}
-        getErrorMessage={getErrorMessage}
         onClose={() => setEditedComment(null)}
       />
     </>

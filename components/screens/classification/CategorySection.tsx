@@ -5,7 +5,6 @@ import { CATEGORY_NAME_SCHEMAS, type CategoryKind } from '~/api/model/classifica
 import { ListCard } from '~/components/ui/ListCard';
 import { ListRow } from '~/components/ui/ListRow';
 import { TextPromptSheet } from '~/components/ui/TextPromptSheet';
-import { useErrorMessage } from '~/hooks/useErrorMessage';
 import { useSession } from '~/hooks/useSession';
 import { generateId } from '~/platform/backend';
 
@@ -29,7 +28,6 @@ export function CategorySection({
 }: CategorySectionProps): ReactElement {
   const { t } = useTranslation();
   const { backend } = useSession();
-  const getErrorMessage = useErrorMessage();
   const updateClassification = useUpdateClassification(groupId);
   // A new category has an empty name.
   const [editedCategory, setEditedCategory] = useState<Category | null>(null);
@@ -74,7 +72,6 @@ export function CategorySection({
           editedCategory &&
           updateClassification({ action: 'save', kind, id: editedCategory.id, name })
         }
-        getErrorMessage={getErrorMessage}
         onClose={() => setEditedCategory(null)}
       />
     </>

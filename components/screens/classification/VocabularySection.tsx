@@ -9,7 +9,6 @@ import { ListCard } from '~/components/ui/ListCard';
 import { ListRow } from '~/components/ui/ListRow';
 import { TextPromptSheet } from '~/components/ui/TextPromptSheet';
 import { useToast } from '~/components/ui/useToast';
-import { useErrorMessage } from '~/hooks/useErrorMessage';
 
 import { SectionIntroduction } from './SectionIntroduction';
 import { useUpdateClassification } from './useUpdateClassification';
@@ -54,7 +53,6 @@ export function VocabularySection({
   canEdit,
 }: VocabularySectionProps): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const updateClassification = useUpdateClassification(groupId);
   const [isAdding, setIsAdding] = useState(false);
 
@@ -99,7 +97,6 @@ export function VocabularySection({
         hint={t('classification.vocabulary.hint')}
         schema={termListSchema}
         onSubmit={(text) => updateClassification({ ...EMPTY_CHANGE, addedTerms: splitTerms(text) })}
-        getErrorMessage={getErrorMessage}
         onClose={() => setIsAdding(false)}
       />
     </>

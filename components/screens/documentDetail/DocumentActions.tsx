@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GroupDocument } from '~/api/model/document';
+import type { DocumentDeletion } from '~/components/shared/useDeleteDocument';
 import { ActionSheet } from '~/components/ui/ActionSheet';
 import { IconButton } from '~/components/ui/IconButton';
 import { useIsLocalOnly } from '~/hooks/useLocalRecordings';
 import { useIsOnline } from '~/hooks/useRuntime';
 
 import { ExportSheet } from '../transfer/ExportSheet';
-import type { DocumentDeletion } from './useDeleteDocument';
 
 interface DocumentActionsProps {
   document: GroupDocument;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { QueryView } from '~/components/shared/QueryView';
 import { StackHeader } from '~/components/shared/StackHeader';
+import { useDeleteDocument } from '~/components/shared/useDeleteDocument';
 import { Screen } from '~/components/ui/Screen';
 import { Skeleton } from '~/components/ui/Skeleton';
 import { Spinner } from '~/components/ui/Spinner';
@@ -14,7 +15,6 @@ import { useConflictPrompt } from '../versions/useConflictPrompt';
 import { DocumentActions } from './DocumentActions';
 import { DocumentContent } from './DocumentContent';
 import { MinutesSkeleton } from './MinutesSkeleton';
-import { useDeleteDocument } from './useDeleteDocument';
 
 function DocumentSkeleton(): ReactElement {
   const { t } = useTranslation();

@@ -8,9 +8,9 @@ import { AppText } from '~/components/ui/AppText';
 import { PendingBadge } from '~/components/ui/PendingBadge';
 import { useProjects } from '~/hooks/useClassification';
 import { useDateFormatter } from '~/hooks/useDateFormatter';
+import { useDurationFormatter } from '~/hooks/useDurationFormatter';
 
 import { SpeakerAvatar } from './SpeakerAvatar';
-import { useDurationFormatter } from './useDurationFormatter';
 import { type DisplayedSpeaker, useSpeakers } from './useSpeakers';
 
 const MAX_AVATAR_COUNT = 4;

@@ -13,10 +13,10 @@ import { IconTile } from '~/components/ui/IconTile';
 import { PendingBadge } from '~/components/ui/PendingBadge';
 import { useIsLargeText } from '~/components/ui/theme/useIsLargeText';
 import { useDateFormatter } from '~/hooks/useDateFormatter';
+import { useDurationFormatter } from '~/hooks/useDurationFormatter';
 import { useIsLocalOnly } from '~/hooks/useLocalRecordings';
 import type { TaskTally } from '~/lib/documents/countTasksByDocument';
 
-import { useDurationFormatter } from '../documentDetail/useDurationFormatter';
 import { DocumentCardFooter } from './DocumentCardFooter';
 
 interface DocumentCardProps {

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { GroupDocument } from '~/api/model/document';
+import { useDeleteDocument } from '~/components/shared/useDeleteDocument';
 import { type SwipeAction, SwipeRow } from '~/components/ui/SwipeRow';
 import type { TaskTally } from '~/lib/documents/countTasksByDocument';
 
-import { useDeleteDocument } from '../documentDetail/useDeleteDocument';
 import { DocumentCard } from './DocumentCard';
 
 interface DocumentRowProps {

@@ -58,7 +58,7 @@ export function Editor({
     leaveScreen();
   }
 
-  const saving = useAction(async () => {
+  const saveAction = useAction(async () => {
     setIsSubmitted(true);
     if (titleErrorMessage) {
       titleRef.current?.focus();
@@ -67,8 +67,8 @@ export function Editor({
       await leaveWithoutDraft(onSaved);
     }
   });
-  const closing = useToastAction(() => leaveWithoutDraft(() => navigation.goBack()));
-  const discarding = useToastAction(async () => {
+  const closeAction = useToastAction(() => leaveWithoutDraft(() => navigation.goBack()));
+  const discardAction = useToastAction(async () => {
     if (await confirmDiscard()) {
       editor.discardChanges();
     }
@@ -86,8 +86,8 @@ export function Editor({
 
   const excessLength = isSubmitted ? getExcessLength(content.body) : 0;
   const errorMessage =
-    excessLength > 0 ? t('editor.tooLong', { excessLength }) : saving.errorMessage;
-  const hasNewerVersion = editor.isStale && base.version > 0 && !saving.isRunning;
+    excessLength > 0 ? t('editor.tooLong', { excessLength }) : saveAction.errorMessage;
+  const hasNewerVersion = editor.isStale && base.version > 0 && !saveAction.isRunning;
 
   return (
     <Screen>
@@ -100,8 +100,8 @@ export function Editor({
             isCompact
             label={t('common.save')}
             disabled={!hasChanges || isDocumentDeleted}
-            isLoading={saving.isRunning}
-            onPress={saving.runAction}
+            isLoading={saveAction.isRunning}
+            onPress={saveAction.runAction}
             className="my-1 mr-2.5 min-w-16"
           />
         }
@@ -131,7 +131,7 @@ export function Editor({
               <InlineNotice
                 tone="info"
                 message={t('editor.draft.restored')}
-                action={{ label: t('editor.draft.discard'), onPress: discarding.runAction }}
+                action={{ label: t('editor.draft.discard'), onPress: discardAction.runAction }}
               />
             )}
             {hasNewerVersion && <InlineNotice tone="info" message={t('editor.stale')} />}
@@ -154,7 +154,7 @@ export function Editor({
             tone: 'danger',
             label: t('editor.draft.discard'),
             description: t('editor.draft.discardDescription'),
-            onPress: closing.runAction,
+            onPress: closeAction.runAction,
           },
         ]}
         onClose={() => setIsCloseSheetVisible(false)}

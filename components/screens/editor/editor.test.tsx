@@ -11,6 +11,7 @@ import {
   saveText,
   setServerSummaries,
 } from '~/tests/unit/renderNote';
+import { typeText } from '~/tests/unit/typeText';
 
 const TIMED_POINT = 'Cap the [ad] budget';
 const LAST_POINT = 'Invite testers';
@@ -228,7 +229,7 @@ describe('a document that is created offline', () => {
     await act(async () =>
       app.navigation.navigate('NewDocument', { groupId: NOTE_KEY.groupId, template: 'brainstorm' })
     );
-    await fireEventAsync.changeText(await screen.findByLabelText('Title'), 'Ideas');
+    await typeText('Title', 'Ideas');
     await pressControl('Save');
   });
 

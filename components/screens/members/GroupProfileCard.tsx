@@ -12,7 +12,6 @@ import { IconTile } from '~/components/ui/IconTile';
 import { TextPromptSheet } from '~/components/ui/TextPromptSheet';
 import { useCallable } from '~/hooks/useCallable';
 import { useDateFormatter } from '~/hooks/useDateFormatter';
-import { useErrorMessage } from '~/hooks/useErrorMessage';
 import { useIsAdmin } from '~/hooks/useGroups';
 import { useIsOnline } from '~/hooks/useRuntime';
 
@@ -21,7 +20,6 @@ export function GroupProfileCard({ group }: { group: Group }): ReactElement {
   const isAdmin = useIsAdmin(group.id);
   const isOnline = useIsOnline();
   const formatDate = useDateFormatter();
-  const getErrorMessage = useErrorMessage();
   const renameGroup = useCallable(renameGroupCallable);
   const [isRenaming, setIsRenaming] = useState(false);
   const caption = [
@@ -60,7 +58,6 @@ export function GroupProfileCard({ group }: { group: Group }): ReactElement {
         initialValue={group.name}
         schema={groupNameSchema}
         onSubmit={(name) => renameGroup({ groupId: group.id, name })}
-        getErrorMessage={getErrorMessage}
         onClose={() => setIsRenaming(false)}
       />
     </>

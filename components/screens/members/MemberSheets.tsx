@@ -11,7 +11,6 @@ import {
 import { ActionSheet, type SheetAction } from '~/components/ui/ActionSheet';
 import { TextPromptSheet } from '~/components/ui/TextPromptSheet';
 import { useCallable } from '~/hooks/useCallable';
-import { useErrorMessage } from '~/hooks/useErrorMessage';
 import { useIsAdmin } from '~/hooks/useGroups';
 import { useIsOnline } from '~/hooks/useRuntime';
 import { useSession } from '~/hooks/useSession';
@@ -39,7 +38,6 @@ export function MemberSheets({
   const { userId } = useSession();
   const isAdmin = useIsAdmin(groupId);
   const isOnline = useIsOnline();
-  const getErrorMessage = useErrorMessage();
   const setMemberAliases = useCallable(setMemberAliasesCallable);
   const [isEditingAliases, setIsEditingAliases] = useState(false);
   const offlineReason = isOnline ? undefined : t('common.needsNetwork');
@@ -87,7 +85,6 @@ export function MemberSheets({
         initialValue={member.aliases.join(', ')}
         schema={aliasListSchema}
         onSubmit={(text) => setMemberAliases({ groupId, memberId, aliases: parseAliases(text) })}
-        getErrorMessage={getErrorMessage}
         onClose={() => setIsEditingAliases(false)}
       />
     </>

@@ -6,7 +6,6 @@ import { createUnitTitlesSchema, splitUnitTitles, type StudyUnit } from '~/api/m
 import { FloatingAddButton } from '~/components/ui/FloatingAddButton';
 import { StateView } from '~/components/ui/StateView';
 import { TextPromptSheet } from '~/components/ui/TextPromptSheet';
-import { useErrorMessage } from '~/hooks/useErrorMessage';
 import { useStudyActions } from '~/hooks/useStudyActions';
 import type { GroupProgress } from '~/hooks/useStudyProgress';
 
@@ -21,7 +20,6 @@ interface ProgressOverviewProps {
 
 export function ProgressOverview({ groupId, progress }: ProgressOverviewProps): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { addUnits } = useStudyActions(groupId);
   const { requestDeletion, deletingUnitIds } = useDeleteUnit(groupId);
   const [isAdding, setIsAdding] = useState(false);
@@ -64,7 +62,6 @@ export function ProgressOverview({ groupId, progress }: ProgressOverviewProps): 
         submitLabel={t('common.add')}
         schema={createUnitTitlesSchema(progress.units.length)}
         onSubmit={(text) => addUnits(splitUnitTitles(text), progress.units)}
-        getErrorMessage={getErrorMessage}
         onClose={() => setIsAdding(false)}
       />
     </View>

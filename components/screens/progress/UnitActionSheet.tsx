@@ -5,7 +5,6 @@ import { titleSchema } from '~/api/model/fields';
 import type { StudyUnit } from '~/api/model/study';
 import { ActionSheet } from '~/components/ui/ActionSheet';
 import { TextPromptSheet } from '~/components/ui/TextPromptSheet';
-import { useErrorMessage } from '~/hooks/useErrorMessage';
 import { useIsAdmin } from '~/hooks/useGroups';
 import { useIsOnline } from '~/hooks/useRuntime';
 import { useSession } from '~/hooks/useSession';
@@ -29,7 +28,6 @@ export function UnitActionSheet({
   const { userId } = useSession();
   const isAdmin = useIsAdmin(groupId);
   const isOnline = useIsOnline();
-  const getErrorMessage = useErrorMessage();
   const { renameUnit } = useStudyActions(groupId);
   const [renamedUnit, setRenamedUnit] = useState<StudyUnit | null>(null);
 
@@ -74,7 +72,6 @@ export function UnitActionSheet({
         initialValue={renamedUnit?.title}
         schema={titleSchema}
         onSubmit={(title) => renamedUnit && renameUnit(renamedUnit, title)}
-        getErrorMessage={getErrorMessage}
         onClose={() => setRenamedUnit(null)}
       />
     </>

@@ -8,7 +8,6 @@ import { Avatar } from '~/components/ui/Avatar';
 import { Card } from '~/components/ui/Card';
 import { Icon } from '~/components/ui/Icon';
 import { TextPromptSheet } from '~/components/ui/TextPromptSheet';
-import { useErrorMessage } from '~/hooks/useErrorMessage';
 import { useProfile, useUpdateProfile } from '~/hooks/useProfile';
 import { useSession } from '~/hooks/useSession';
 
@@ -17,7 +16,6 @@ export function ProfileCard(): ReactElement {
   const { email } = useSession();
   const name = useProfile().data?.displayName ?? '';
   const updateProfile = useUpdateProfile();
-  const getErrorMessage = useErrorMessage();
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -43,7 +41,6 @@ export function ProfileCard(): ReactElement {
         initialValue={name}
         schema={displayNameSchema}
         onSubmit={(displayName) => updateProfile({ displayName })}
-        getErrorMessage={getErrorMessage}
         onClose={() => setIsEditing(false)}
       />
     </>

@@ -6,7 +6,6 @@ import { titleSchema } from '~/api/model/fields';
 import type { Task } from '~/api/model/task';
 import { IconButton } from '~/components/ui/IconButton';
 import { TextPromptSheet } from '~/components/ui/TextPromptSheet';
-import { useErrorMessage } from '~/hooks/useErrorMessage';
 import { useUpdateTask } from '~/hooks/useTasks';
 
 import { useDeleteTask } from './useDeleteTask';
@@ -15,7 +14,6 @@ import { useDeleteTask } from './useDeleteTask';
 export function TaskOwnerActions({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getErrorMessage = useErrorMessage();
   const updateTask = useUpdateTask(task);
   const deleteTask = useDeleteTask(task);
   const [isRenaming, setIsRenaming] = useState(false);
@@ -40,7 +38,6 @@ export function TaskOwnerActions({ task }: { task: Task }): ReactElement {
         initialValue={task.title}
         schema={titleSchema}
         onSubmit={(title) => updateTask({ title })}
-        getErrorMessage={getErrorMessage}
         onClose={() => setIsRenaming(false)}
       />
     </>

@@ -15,7 +15,7 @@ interface InvalidReminder {
 
 /** The owner's deadline and reminder fields. Each valid change is saved at once. */
 export function TaskScheduleEditor({ task }: { task: Task }): ReactElement {
-  const updating = useToastAction(useUpdateTask(task));
+  const updateAction = useToastAction(useUpdateTask(task));
   const validateReminder = useValidator(reminderInputSchema);
   // The date and the time are picked separately, so the field keeps a past value, unsaved.
   const [invalidReminder, setInvalidReminder] = useState<InvalidReminder | null>(null);
@@ -26,13 +26,13 @@ export function TaskScheduleEditor({ task }: { task: Task }): ReactElement {
       setInvalidReminder({ remindAt, errorMessage });
     } else {
       setInvalidReminder(null);
-      updating.runAction({ remindAt });
+      updateAction.runAction({ remindAt });
     }
   }
 
   return (
     <>
-      <DeadlineField dueAt={task.dueAt} onChange={(dueAt) => updating.runAction({ dueAt })} />
+      <DeadlineField dueAt={task.dueAt} onChange={(dueAt) => updateAction.runAction({ dueAt })} />
       {!task.done && (
         <ReminderField
           remindAt={invalidReminder?.remindAt ?? task.remindAt}

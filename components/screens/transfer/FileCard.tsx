@@ -9,9 +9,9 @@ import { IconButton } from '~/components/ui/IconButton';
 import { IconTile } from '~/components/ui/IconTile';
 import { InlineNotice } from '~/components/ui/InlineNotice';
 import { useIsLargeText } from '~/components/ui/theme/useIsLargeText';
+import { useDurationFormatter } from '~/hooks/useDurationFormatter';
 import type { FileContent } from '~/lib/import/types';
 
-import { useDurationFormatter } from '../documentDetail/useDurationFormatter';
 import { IMPORT_LIMITS } from './importLimits';
 import type { FileSelection } from './useImportFile';
 

@@ -33,13 +33,13 @@ export function ConflictReview({ conflict, onResolved }: ConflictReviewProps): R
   const result = useConflictingVersion(conflict);
   const { groupId, base } = conflict.staleEntry.payload;
 
-  const keeping = useToastAction(async () => {
+  const keepAction = useToastAction(async () => {
     if (result.data) {
       await keepOwnVersion(outbox, conflict, result.data);
       onResolved();
     }
   });
-  const discarding = useToastAction(async () => {
+  const discardAction = useToastAction(async () => {
     const isConfirmed = await confirm({
       title: t('editor.conflict.discardTitle'),
       message: t('editor.conflict.discardMessage'),
@@ -57,13 +57,13 @@ export function ConflictReview({ conflict, onResolved }: ConflictReviewProps): R
       <Button
         label={t('editor.conflict.keep')}
         disabled={!result.data}
-        isLoading={keeping.isRunning}
-        onPress={keeping.runAction}
+        isLoading={keepAction.isRunning}
+        onPress={keepAction.runAction}
       />
       <Button
         variant="danger"
         label={t('editor.conflict.discard')}
-        onPress={discarding.runAction}
+        onPress={discardAction.runAction}
       />
     </>
   );

@@ -25,7 +25,7 @@ export function RestoreButton({
   const showToast = useToast();
   const { saveVersion } = useVersionWriter();
 
-  const restoring = useToastAction(async () => {
+  const restoreAction = useToastAction(async () => {
     const isConfirmed = await confirm({
       title: t('editor.restore.title'),
       message: t('editor.restore.message'),
@@ -42,6 +42,10 @@ export function RestoreButton({
   });
 
   return (
-    <Button icon="arrow-undo" label={t('editor.restore.action')} onPress={restoring.runAction} />
+    <Button
+      icon="arrow-undo"
+      label={t('editor.restore.action')}
+      onPress={restoreAction.runAction}
+    />
   );
 }

@@ -102,7 +102,6 @@ export function SegmentSheets({
         onSubmit={(text) =>
           text === segment.text ? undefined : correctText({ ...segmentKey, text })
         }
-        getErrorMessage={getErrorMessage}
         onClose={() => onChangeSheet(null)}
       />
       <OptionSheet

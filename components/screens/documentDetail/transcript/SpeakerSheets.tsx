@@ -20,11 +20,10 @@ import { OptionRow } from '~/components/ui/OptionRow';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { TextPromptSheet } from '~/components/ui/TextPromptSheet';
 import { useCallable } from '~/hooks/useCallable';
-import { useErrorMessage } from '~/hooks/useErrorMessage';
+import { useDurationFormatter } from '~/hooks/useDurationFormatter';
 import { useMembers } from '~/hooks/useGroups';
 import { useIsOnline } from '~/hooks/useRuntime';
 
-import { useDurationFormatter } from '../useDurationFormatter';
 import type { DisplayedSpeaker } from '../useSpeakers';
 
 interface SpeakerSheetsProps {
@@ -45,7 +44,6 @@ export function SpeakerSheets({
 }: SpeakerSheetsProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const getErrorMessage = useErrorMessage();
   const formatDuration = useDurationFormatter();
   const { data: members = [] } = useMembers(documentKey.groupId);
   const getMemberLabel = useMemberLookup(documentKey.groupId);
@@ -128,7 +126,6 @@ export function SpeakerSheets({
         placeholder={speaker.displayName}
         schema={speakerNameSchema}
         onSubmit={(name) => renameSpeaker({ ...speakerKey, name })}
-        getErrorMessage={getErrorMessage}
         onClose={() => setIsRenaming(false)}
       />
     </>

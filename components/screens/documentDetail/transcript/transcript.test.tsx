@@ -13,6 +13,7 @@ import { createNumberedSegments } from '~/tests/support/meetingData';
 import { pressControl } from '~/tests/unit/pressControl';
 import { mockCallable } from '~/tests/unit/renderApp';
 import { MEETING_KEY, renderMeeting } from '~/tests/unit/renderMeeting';
+import { typeText } from '~/tests/unit/typeText';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 // Each render of a row renders its text once, so the calls identify the rows that rendered.
@@ -126,7 +127,7 @@ describe('editing', () => {
 
     await pressControl(/^Speaker 2, 50%/);
     await pressControl('Rename');
-    await fireEventAsync.changeText(await screen.findByLabelText('Speaker name'), 'Guest');
+    await typeText('Speaker name', 'Guest');
     await pressControl('Save');
 
     expect(renameSpeaker).toHaveBeenCalledWith({
@@ -161,7 +162,7 @@ describe('editing', () => {
 
     await openLineActions('Line 1.');
     await pressControl('Correct text');
-    await fireEventAsync.changeText(await screen.findByLabelText('What was said'), 'Corrected');
+    await typeText('What was said', 'Corrected');
     await pressControl('Save');
 
     await screen.findByText(/Couldn't reach the server/);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteDocumentCallable, type GroupDocument } from '~/api/model/document';
-import { useConfirm } from '~/components/ui/useConfirm';
+import { useConfirmDeletion } from '~/components/ui/useConfirmDeletion';
 import { useToast } from '~/components/ui/useToast';
 import { useCallable } from '~/hooks/useCallable';
 import { useErrorMessage } from '~/hooks/useErrorMessage';
@@ -19,7 +19,7 @@ export interface DocumentDeletion {
 /** Deletes a document from the server, and its audio from this phone. */
 export function useDeleteDocument(groupId: string, onDeleted?: () => void): DocumentDeletion {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const { userId, recording } = useSession();
@@ -34,13 +34,11 @@ export function useDeleteDocument(groupId: string, onDeleted?: () => void): Docu
 
   async function confirmAndDelete({ id: documentId, recordingId }: GroupDocument): Promise<void> {
     const serverMessageKey = recordingId === null ? 'typedMessage' : 'recordedMessage';
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('documentDetail.delete.title'),
       message: t(
         `documentDetail.delete.${isLocalOnly(documentId) ? 'localMessage' : serverMessageKey}`
       ),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) {
       return;
