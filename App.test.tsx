@@ -1,7 +1,6 @@
 import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 
 import { requestSignInCodeCallable, verifySignInCodeCallable } from '~/api/model/signIn';
-import { i18n } from '~/locales/i18n';
 import { createTestServices, TEST_USER_ID } from '~/tests/unit/createTestServices';
 import { pressControl } from '~/tests/unit/pressControl';
 import { createBaseDocuments, mockCallable, setServerDocuments } from '~/tests/unit/renderApp';
@@ -47,7 +46,6 @@ describe('launch', () => {
     jest
       .spyOn(services.keychain, 'getSecret')
       .mockRejectedValueOnce(new Error('Keychain is locked'));
-    await i18n.changeLanguage('en');
     await renderAsync(<App services={services} />);
 
     await pressControl('Retry');

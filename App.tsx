@@ -1,6 +1,4 @@
 import './global.css';
-// The root error screen needs its text even when launch fails before preferences are loaded.
-import './locales/i18n';
 
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
@@ -11,8 +9,10 @@ import { RootErrorScreen } from '~/components/screens/rootError/RootErrorScreen'
 import { AppearanceProvider } from '~/components/shared/AppearanceProvider';
 import { RuntimeProvider } from '~/components/shared/RuntimeProvider';
 import { FONT_ASSETS } from '~/components/ui/theme/fonts';
+import { i18n } from '~/locales/i18n';
 import { RootNavigator } from '~/navigation/RootNavigator';
 import type { AppServices } from '~/platform/services';
+import { getDeviceLanguage } from '~/stores/preferencesStore';
 import { type Runtime, startRuntimeOnce } from '~/stores/startRuntime';
 
 // The splash screen stays until the stored theme is known, so no frame has the wrong one.
@@ -22,14 +22,16 @@ type LaunchState =
   { status: 'starting' } | { status: 'failed' } | { status: 'ready'; runtime: Runtime };
 
 async function launchApp(services: AppServices): Promise<LaunchState> {
+  const fontLoading = loadAsync(FONT_ASSETS).catch(services.reportError);
   try {
-    const fontLoading = loadAsync(FONT_ASSETS).catch(services.reportError);
-    const runtime = await startRuntimeOnce(services);
-    await fontLoading;
-    return { status: 'ready', runtime };
+    return { status: 'ready', runtime: await startRuntimeOnce(services) };
   } catch (error) {
     services.reportError(error);
+    // The stored language may be unreadable.
+    await i18n.changeLanguage(getDeviceLanguage());
     return { status: 'failed' };
+  } finally {
+    await fontLoading;
   }
 }
 

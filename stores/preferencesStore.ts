@@ -2,19 +2,21 @@ import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { interfaceLanguageSchema } from '~/api/model/language';
+import { type InterfaceLanguage, interfaceLanguageSchema } from '~/api/model/language';
 import type { EncryptedStorage } from '~/database/EncryptedStorage';
 import { i18n } from '~/locales/i18n';
 
 const STORAGE_KEY = 'preferences';
 
+export function getDeviceLanguage(): InterfaceLanguage {
+  return getLocales()[0].languageCode === 'ko' ? 'ko' : 'en';
+}
+
 const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   /** Multiplies the system's text size. */
   textScale: z.number().positive().default(1),
-  language: interfaceLanguageSchema.default(() =>
-    getLocales()[0].languageCode === 'ko' ? 'ko' : 'en'
-  ),
+  language: interfaceLanguageSchema.default(getDeviceLanguage),
   isAppLockEnabled: z.boolean().default(false),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
