@@ -1,6 +1,8 @@
 import { getApps, initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
 
 import { DEV_PORTS, DEV_PROJECT_ID, LOOPBACK_HOST } from './config';
+import { retryEmulatorLockTimeouts } from './retryEmulatorLockTimeouts';
 
 /** Stops google-auth-library from asking the cloud metadata server for a project or credentials. */
 export const GOOGLE_AUTH_ENVIRONMENT = {
@@ -23,4 +25,5 @@ export function initializeEmulatorAdmin(): void {
     // Without serviceAccountId, taskQueue().enqueue() requests it from the metadata server.
     serviceAccountId: `emulator@${DEV_PROJECT_ID}.iam.gserviceaccount.com`,
   });
+  retryEmulatorLockTimeouts(getFirestore());
 }
