@@ -7,7 +7,6 @@ import { userProfileSchema } from '~/api/model/user';
 
 import type { RequestOf } from '../common/createCallable';
 import { findEntity, requireEntity } from '../common/entities';
-import { enforceRateLimit } from '../common/rateLimit';
 import { addMember } from './addMember';
 import { issueInviteCode } from './inviteCodes';
 
@@ -15,8 +14,6 @@ export async function createGroup(
   { groupId, name, type }: RequestOf<typeof createGroupCallable>,
   userId: string
 ): Promise<{ groupId: string }> {
-  await enforceRateLimit('createGroup', userId);
-
   await getFirestore().runTransaction(async (transaction) => {
     const profile = await requireEntity(getUserPath(userId), userProfileSchema, transaction);
     const existingGroup = await findEntity(getGroupPath(groupId), groupSchema, transaction);

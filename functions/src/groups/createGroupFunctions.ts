@@ -12,6 +12,7 @@ import {
 } from '~/api/model/membership';
 
 import { createCallable } from '../common/createCallable';
+import { enforceRateLimit } from '../common/rateLimit';
 import type { FunctionExports } from '../common/types';
 import { copyDisplayName } from './copyDisplayName';
 import { createGroup } from './createGroup';
@@ -23,7 +24,10 @@ import { setMemberAliases, setMemberRole } from './updateMember';
 
 export function createGroupFunctions(): FunctionExports {
   return {
-    createGroup: createCallable(createGroupCallable, createGroup),
+    createGroup: createCallable(createGroupCallable, async (request, userId) => {
+      await enforceRateLimit('createGroup', userId);
+      return createGroup(request, userId);
+    }),
     joinGroup: createCallable(joinGroupCallable, joinGroup),
     renameGroup: createCallable(renameGroupCallable, renameGroup),
     rotateInviteCode: createCallable(rotateInviteCodeCallable, rotateInviteCode),
