@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '~/components/ui/InlineNotice';
 import { ListSkeleton } from '~/components/ui/ListSkeleton';
@@ -18,7 +17,6 @@ export function NextPageStatus({
   result: { hasMore, error },
   offlineMessage,
 }: NextPageStatusProps): ReactElement | null {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
 
   if (error) {

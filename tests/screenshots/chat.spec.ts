@@ -14,6 +14,9 @@ test('conversation', async ({ openPhone, seed, t }) => {
   const page = await openPhone(seed.admin);
   await openGroupTab(page, seed.group.name, t('groups.tabs.Chat'));
   await expect(page.getByText('https://example.com/beta')).toBeVisible();
+  await expect(
+    page.getByText('김민수', { exact: true }).filter({ visible: true }).first()
+  ).toBeVisible();
   await captureScreen(page, 'chat-conversation');
 });
 

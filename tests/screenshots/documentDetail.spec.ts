@@ -108,6 +108,19 @@ test('typed, silent, failed and deleted documents', async ({ openPhone, t }) => 
   await captureScreen(page, 'document-no-speech');
   await pressButton(page, t('common.back'));
 
+  await writeMeeting({
+    ...owner,
+    segments: [],
+    document: { title: 'Pricing review', body: '', currentVersion: 0, segmentCount: null },
+    recording: { state: 'transcribing', stage: 'transcribe', audioFormat: 'aac' },
+  });
+  const processingCard = page.getByRole('button', { name: 'Pricing review' });
+  await expect(processingCard).toBeVisible();
+  await captureScreen(page, 'documents-processing');
+  await processingCard.click();
+  await captureScreen(page, 'document-processing');
+  await pressButton(page, t('common.back'));
+
   const { documentId } = await writeMeeting({
     ...owner,
     segments: createNumberedSegments(5).map((segment) => ({ ...segment, startMs: 0, endMs: 0 })),

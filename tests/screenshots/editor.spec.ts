@@ -87,6 +87,9 @@ test('conflict and new document', async ({ openPhone, t }) => {
   await captureScreen(page, 'conflict');
   await pressLastButton(page, t('common.close'));
   await captureScreen(page, 'conflict-notice');
+  await pressLastButton(page, t('sync.refused.banner', { count: 1 }));
+  await captureScreen(page, 'refused-changes');
+  await pressLastButton(page, t('common.back'));
   await pressLastButton(page, t('common.edit'));
   await captureScreen(page, 'conflict-blocks-editing');
   await pressLastButton(page, t('common.close'));

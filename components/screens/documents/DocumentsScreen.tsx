@@ -26,7 +26,6 @@ export function DocumentsScreen({ groupId }: GroupTabProps): ReactElement {
   const controls = useDocumentFilter(groupId);
   const result = useDocumentList(groupId, controls.filter);
   const isGroupEmpty = !controls.isFiltered && result.data?.length === 0;
-  const hasNoMatch = controls.isFiltered && result.data?.length === 0;
 
   function openRecordTab(): void {
     navigation.navigate('GroupHome', { groupId, screen: 'Record' });
@@ -62,7 +61,7 @@ export function DocumentsScreen({ groupId }: GroupTabProps): ReactElement {
             onRecord={openRecordTab}
             onStartFromTemplate={() => setNewDocumentStep('template')}
           />
-          {!hasNoMatch && (
+          {result.data?.length !== 0 && (
             <FloatingAddButton
               label={t('documents.add.title')}
               onPress={() => setNewDocumentStep('source')}

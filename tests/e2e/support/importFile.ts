@@ -10,10 +10,10 @@ interface TestFile {
   buffer: Buffer;
 }
 
-/** Starts on the Documents tab. */
+/** Starts on any tab of a group. */
 export async function openImportScreen(page: Page, t: TFunction = ENGLISH): Promise<void> {
-  await page.getByRole('button', { name: t('documents.add.title') }).click();
-  await page.getByRole('button', { name: t('documents.add.import') }).click();
+  await page.getByRole('tab', { name: t('groups.tabs.Record') }).click();
+  await page.getByRole('button', { name: t('record.importLink') }).click();
 }
 
 /** Starts on the Import screen. The MIME type says nothing about the content. */
@@ -36,7 +36,7 @@ export async function submitImport(page: Page, t: TFunction = ENGLISH): Promise<
   await expect(submitButton).toBeHidden();
 }
 
-/** Starts on the Documents tab, and ends on Document detail, which may still be processing. */
+/** Starts on any tab of a group, and ends on Document detail, which may still be processing. */
 export async function importFile(
   page: Page,
   file: TestFile,
