@@ -8,6 +8,7 @@ import { deleteQueryResults, listReferences } from '../common/bulkWrites';
 import { listEntities } from '../common/entities';
 import { listMembers, listMemberships } from '../common/membership';
 import { deleteDocuments } from '../deletion/deleteDocuments';
+import { deleteGroupData } from '../groups/deleteGroupData';
 import { endMembership } from '../groups/endMembership';
 import { getFormerMembersCollection } from '../groups/revokeMembership';
 import { queryOwnedTasks, transferStudyUnits, unassignTasks } from '../groups/transferOwnership';
@@ -39,15 +40,20 @@ const ANONYMIZED_FIELDS: UserField[] = [
   ['tasks', 'assignedBy'],
 ];
 
-async function leaveAllGroups(userId: string): Promise<void> {
+async function leaveAllGroups(userId: string, storage: ObjectStorage): Promise<void> {
   for (const { groupId } of await listMemberships(userId)) {
-    await getFirestore().runTransaction(async (transaction) => {
+    const isGroupEmpty = await getFirestore().runTransaction(async (transaction) => {
       const members = await listMembers(groupId, transaction);
       const member = members.find((candidate) => candidate.userId === userId);
       if (member) {
         await endMembership(member, members, transaction);
       }
+      return members.every((candidate) => candidate === member);
     });
+    if (isGroupEmpty) {
+      // The group's own deletion job could finish after the Auth user has been deleted.
+      await deleteGroupData(groupId, storage);
+    }
   }
 }
 
@@ -95,7 +101,7 @@ export async function deleteAccountData(userId: string, storage: ObjectStorage):
   await disableAuthUser(userId);
   await profile.delete();
   // Without memberships, a phone that is still signed in can add no content.
-  await leaveAllGroups(userId);
+  await leaveAllGroups(userId, storage);
   await deleteQueryResults(getDevicesCollection().where('userId', '==', userId));
 
   await deleteOwnContent(userId, storage);
