@@ -14,7 +14,7 @@ const INPUTS = {
     bodyQuery: 'beta',
     transcriptQuery: 'thank',
     missingQuery: 'venue booking',
-    question: 'Who is booking the venue?',
+    question: 'Who waters the office plants?',
   },
 };
 
