@@ -72,7 +72,8 @@ export function SegmentList({
       data={segments}
       keyExtractor={({ index }) => String(index)}
       renderItem={({ item }) => renderSegment(item)}
-      initialScrollIndex={initialIndex}
+      // FlashList applies this index again for 100 ms after loading, which would undo an early seek.
+      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       contentContainerStyle={CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
       onLoad={() => setIsLoaded(true)}
