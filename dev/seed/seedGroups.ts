@@ -6,7 +6,7 @@ import { getSeedTime } from './getSeedTime';
 import { SEED_GROUPS, type SeedGroup } from './groups';
 import { writeGroup } from './writeGroup';
 
-async function seedGroup(group: SeedGroup): Promise<void> {
+async function seedGroup(group: SeedGroup, groupIndex: number): Promise<void> {
   const { groupId, customVocabulary } = group;
   const firestore = getFirestore();
   const groupReference = firestore.doc(getGroupPath(groupId));
@@ -24,16 +24,16 @@ async function seedGroup(group: SeedGroup): Promise<void> {
   for (const [userId, aliases] of Object.entries(group.aliasesByUserId)) {
     batch.update(firestore.doc(getEntityPath(groupId, 'members', userId)), { aliases });
   }
-  // Only items created after joinedAt count as unread.
+  // joinedAt orders Group list, and only items created after it count as unread.
   [group.adminId, ...group.memberIds].forEach((userId, index) => {
-    const joinedAt = getSeedTime([index - 60, 9]);
+    const joinedAt = getSeedTime([groupIndex - 60, 9 + index]);
     batch.update(firestore.doc(getEntityPath(groupId, 'members', userId)), { joinedAt });
   });
   await batch.commit();
 }
 
 export async function seedGroups(): Promise<void> {
-  for (const group of Object.values(SEED_GROUPS)) {
-    await seedGroup(group);
+  for (const [groupIndex, group] of Object.values(SEED_GROUPS).entries()) {
+    await seedGroup(group, groupIndex);
   }
 }
