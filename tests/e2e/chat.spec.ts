@@ -9,6 +9,7 @@ import { adminFirestore } from '../support/admin';
 import { writeMessages } from '../support/writeMessages';
 import { createTeam } from './support/createTeam';
 import { expect, restartApp, setOffline, test } from './support/fixtures';
+import { listStorageKeys } from './support/listStorageKeys';
 import { pressButton } from './support/pressButton';
 
 async function createChatTeam() {
@@ -53,6 +54,10 @@ test('older history loads on scroll without moving the visible messages', async 
   await writeMessages(groupId, minsu.userId, 60);
   const page = await openChat(await openApp(emma));
   await expect(getMessage(page, 'Message 60')).toBeInViewport();
+  // The cached newest message can render before the first page has arrived.
+  await expect
+    .poll(async () => (await listStorageKeys(page, '/messages/')).length)
+    .toBeGreaterThanOrEqual(50);
   // Going offline delays the older page until the position has been measured.
   await setOffline(page, true);
   await scrollUpUntilVisible(page, 'Message 11');
