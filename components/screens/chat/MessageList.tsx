@@ -43,7 +43,7 @@ export function MessageList({
   const isAnimated = useMotionDurationMs() > 0;
   const { data: messages = [], loadMore } = history;
   const rows = useMemo(() => createChatRows(messages, firstUnreadId), [messages, firstUnreadId]);
-  const handleScrollFailure = useScrollToUnreadMarker(listRef, rows);
+  const { handleScrollFailure, cancelMarkerScroll } = useScrollToUnreadMarker(listRef, rows);
   // The newest message's time when the user scrolled away from it; `undefined` while following.
   const [followedUntil, setFollowedUntil] = useState<Date>();
 
@@ -81,7 +81,10 @@ export function MessageList({
       {followedUntil && (
         <JumpToLatestButton
           newMessageCount={selectUnreadMessages(messages, userId, followedUntil).length}
-          onPress={() => listRef.current?.scrollToOffset({ offset: 0, animated: isAnimated })}
+          onPress={() => {
+            cancelMarkerScroll();
+            listRef.current?.scrollToOffset({ offset: 0, animated: isAnimated });
+          }}
         />
       )}
     </View>

@@ -13,18 +13,29 @@ interface ScrollFailure {
   averageItemLength: number;
 }
 
-/** Scrolls each new unread marker into view. Returns the list's `onScrollToIndexFailed`. */
+interface MarkerScroll {
+  /** The list's `onScrollToIndexFailed`. */
+  handleScrollFailure: (failure: ScrollFailure) => void;
+  cancelMarkerScroll: () => void;
+}
+
+/** Scrolls each new unread marker into view. */
 export function useScrollToUnreadMarker(
   listRef: RefObject<FlatList<ChatRow> | null>,
   rows: ChatRow[]
-): (failure: ScrollFailure) => void {
+): MarkerScroll {
+  const [cancelledMarkerId, setCancelledMarkerId] = useState<string>();
   const [failureCount, setFailureCount] = useState(0);
   const markerIndex = rows.findIndex(({ hasUnreadMarker }) => hasUnreadMarker);
   const markerId = rows[markerIndex]?.message.id;
 
   const scrollToMarker = useEffectEvent(() => {
     // An older marker appears with a page that the user is scrolling to, and must not move the list.
-    if (markerIndex !== -1 && markerIndex < MESSAGE_PAGE_SIZE - 1) {
+    if (
+      markerId !== cancelledMarkerId &&
+      markerIndex !== -1 &&
+      markerIndex < MESSAGE_PAGE_SIZE - 1
+    ) {
       // The list is inverted, so position 1 is its top edge.
       listRef.current?.scrollToIndex({
         index: markerIndex,
@@ -41,9 +52,14 @@ export function useScrollToUnreadMarker(
   }, [markerId, failureCount]);
 
   // The marker's row has no layout yet. Scrolling towards it makes the list render it.
-  return ({ highestMeasuredFrameIndex, averageItemLength }) => {
+  function handleScrollFailure({
+    highestMeasuredFrameIndex,
+    averageItemLength,
+  }: ScrollFailure): void {
     const offset = highestMeasuredFrameIndex * averageItemLength;
     listRef.current?.scrollToOffset({ offset, animated: false });
     setFailureCount((count) => count + 1);
-  };
+  }
+
+  return { handleScrollFailure, cancelMarkerScroll: () => setCancelledMarkerId(markerId) };
 }
