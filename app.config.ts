@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  CodeGenerator,
+  withAppDelegate,
+  withGradleProperties,
+} from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -30,6 +35,27 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
+
+const EXCLUDE_DOCUMENTS_FROM_BACKUP_SWIFT = `\
+    var documentsUrl = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+    var documentsValues = URLResourceValues()
+    documentsValues.isExcludedFromBackup = true
+    try? documentsUrl.setResourceValues(documentsValues)`;
+
+/** Keeps unsent audio out of iCloud backups. No Expo module sets this attribute. */
+function withDocumentsExcludedFromBackup(config: ExpoConfig): ExpoConfig {
+  return withAppDelegate(config, (appDelegateConfig) => {
+    appDelegateConfig.modResults.contents = CodeGenerator.mergeContents({
+      src: appDelegateConfig.modResults.contents,
+      newSrc: EXCLUDE_DOCUMENTS_FROM_BACKUP_SWIFT,
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      tag: 'exclude-documents-from-backup',
+      comment: '//',
+    }).contents;
+    return appDelegateConfig;
+  });
+}
 
 function withAsyncStorageSize(config: ExpoConfig): ExpoConfig {
   return withGradleProperties(config, (gradleConfig) => {
@@ -82,7 +108,7 @@ function listPlugins(assetDirectory: string): ExpoConfig['plugins'] {
 
 /** `assetDirectory` is relative to the Expo project root that uses the config. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
-  return withAsyncStorageSize({
+  const config: ExpoConfig = {
     name: 'Doran',
     slug: 'doran',
     scheme: 'doran',
@@ -116,7 +142,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     },
     plugins: listPlugins(assetDirectory),
-  });
+  };
+  return withDocumentsExcludedFromBackup(withAsyncStorageSize(config));
 }
 
 export default createAppConfig('./assets');
