@@ -8,9 +8,8 @@ import { openStorage } from '~/database/migrations';
 import { Outbox } from '~/database/Outbox';
 import { QueryCache } from '~/database/QueryCache';
 import { QueryStorage } from '~/database/QueryStorage';
-import { type Backend, generateId, reconnectFirestore } from '~/platform/backend';
+import { type Backend, generateId } from '~/platform/backend';
 import type { AppServices } from '~/platform/services';
-import { toAppError } from '~/platform/toAppError';
 import { type RecordingSession, wipeLocalAudio } from '~/recording/createRecordingSession';
 
 import { type NetworkStore, subscribeToReconnect } from './networkStore';
@@ -65,18 +64,7 @@ export async function openSession(
   const storage = await openAccountStorage(account.userId, services);
   const queryStorage = new QueryStorage(storage);
   const listenToQuery = createFirestoreListener(backend.firestore, reportError);
-  const queryCache = new QueryCache(
-    queryStorage,
-    (definition, onRows, onError) =>
-      listenToQuery(definition, onRows, (error) => {
-        onError(error);
-        // A refusal means that access has changed. Reconnecting makes every listener resynchronise.
-        if (toAppError(error).code === 'permission-denied') {
-          reconnectFirestore(backend).catch(reportError);
-        }
-      }),
-    reportError
-  );
+  const queryCache = new QueryCache(queryStorage, listenToQuery, reportError);
   const outbox = new Outbox({
     storage,
     backend,

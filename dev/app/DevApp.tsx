@@ -7,6 +7,7 @@ import { App } from '~/App';
 import { createDevServices } from './createDevServices';
 import { DevMenu } from './DevMenu';
 import { NotificationBanners } from './NotificationBanners';
+import { ReconnectOnRefusal } from './ReconnectOnRefusal';
 
 const services = createDevServices();
 
@@ -15,6 +16,7 @@ export function DevApp(): ReactElement {
     <App services={services}>
       <DevMenu />
       <NotificationBanners />
+      <ReconnectOnRefusal />
     </App>
   );
 }
