@@ -8,6 +8,7 @@ process.env.TZ = 'Asia/Seoul';
 
 export default defineConfig<ScreenshotOptions>({
   outputDir: 'out/test-results',
+  globalSetup: './tests/e2e/support/waitForSeedTriggers.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   workers: 2,
