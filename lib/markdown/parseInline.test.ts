@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseInline } from './parseInline';
+import { joinSpanTexts, parseInline } from './parseInline';
 import { parseMarkdown } from './parseMarkdown';
 
 describe('parseInline', () => {
@@ -17,6 +17,14 @@ describe('parseInline', () => {
     });
 
     fc.assert(property, { seed: 1, numRuns: 300 });
+  });
+
+  it.each([
+    ['code after an escaped backtick', '\\` `3*4`', '` 3*4'],
+    ['code between double backticks', '``3*4``', '3*4'],
+    ['an autolink', '<https://a.example/3*4>', 'https://a.example/3*4'],
+  ])('adds no backslash to a multiplication in %s', (_description, markdown, expectedText) => {
+    expect(joinSpanTexts(parseInline(markdown))).toBe(expectedText);
   });
 
   it('parses the emphasis after an escaped backslash', () => {

@@ -6,14 +6,14 @@ const INLINE_SYNTAX_PATTERN = /[\\`*_[<]|&#?\w+;/;
 /** Matches a backslash, and captures the ASCII punctuation character that it escapes. */
 const ESCAPE_PATTERN = /\\([!-/:-@[-`{-~])/g;
 const SAFE_URL_PATTERN = /^(?:https?:\/\/|mailto:)/i;
-/** Matches a code span, or an asterisk between digits with the first digit captured. */
-const MULTIPLICATION_PATTERN = /`[^`]*`|(\d)\*(?=\d)/g;
+/** Matches an escape, a code span, an autolink, or an asterisk after a captured digit. */
+const MULTIPLICATION_PATTERN =
+  /\\[\\`]|(`+)(?!`)(?:.*?[^`]\1(?!`))?|<https?:[^\s<>]*>|(\d)\*(?=\d)/g;
 
 /** The parser's time grows quadratically, and its stack linearly, with a line's delimiter count. */
 const MAX_DELIMITER_COUNT = 200;
 
-export interface InlineSpan {
-  text: string;
+export interface InlineStyle {
   isBold?: boolean;
   isItalic?: boolean;
   isCode?: boolean;
@@ -21,11 +21,15 @@ export interface InlineSpan {
   url?: string;
 }
 
-function createSpans(node: Nodes, source: string, style: Omit<InlineSpan, 'text'>): InlineSpan[] {
+export interface InlineSpan extends InlineStyle {
+  text: string;
+}
+
+function createSpans(node: Nodes, source: string, style: InlineStyle): InlineSpan[] {
   const { start, end } = node.position ?? {};
   const literalSpans = [{ ...style, text: source.slice(start?.offset, end?.offset) }];
 
-  function createChildSpans(addedStyle: Omit<InlineSpan, 'text'>): InlineSpan[] {
+  function createChildSpans(addedStyle: InlineStyle): InlineSpan[] {
     return 'children' in node
       ? node.children.flatMap((child) => createSpans(child, source, { ...style, ...addedStyle }))
       : literalSpans;
@@ -52,7 +56,7 @@ function createSpans(node: Nodes, source: string, style: Omit<InlineSpan, 'text'
 
 /** CommonMark reads the asterisks of `3*4=12, 5*6=30` as emphasis. */
 function escapeMultiplications(markdown: string): string {
-  return markdown.replace(MULTIPLICATION_PATTERN, (match, digit?: string) =>
+  return markdown.replace(MULTIPLICATION_PATTERN, (match, _backticks, digit?: string) =>
     digit ? `${digit}\\*` : match
   );
 }
