@@ -1,7 +1,9 @@
+import type { InlineSpan } from '../markdown/parseInline';
+import { hasText } from './formatContent';
+import { createPartContent, setPartText, splitSpanLines } from './spanEdits';
 import type { EditorBlock, EditorPart, EditorSection, EditorState, MoveOffset } from './types';
 
-/** Includes the blank lines that follow the line break. */
-const LINE_BREAK_PATTERN = /[\r\n](?:\s*[\r\n])?/;
+const LINE_BREAK_PATTERN = /[\r\n]/;
 
 interface BlockPosition {
   sectionId: number;
@@ -52,9 +54,11 @@ function spliceBlocks(
   return { ...state, sections };
 }
 
-function createBlock(kind: EditorBlock['kind'], id: number, text = ''): EditorBlock {
-  const part = { id, text, source: null };
-  return kind === 'text' ? { ...part, kind } : { ...part, kind, marker: '- ', timeMs: null };
+function createBlock(kind: EditorBlock['kind'], id: number, spans: InlineSpan[] = []): EditorBlock {
+  const part = { id, ...createPartContent(spans), source: null };
+  return kind === 'text'
+    ? { ...part, kind, marker: '' }
+    : { ...part, kind, marker: '- ', timeMs: null };
 }
 
 /** Focuses an empty block of `kind` at the end of the section, and appends one if there is none. */
@@ -82,15 +86,23 @@ function findInsertionEnd(lastLine: string, originalText: string): number {
   return index;
 }
 
-/** Replaces a point with one point for each of `lines`. The first line with text keeps the time. */
-function splitPoint(state: EditorState, location: BlockLocation, lines: string[]): EditorState {
+/**
+ * Replaces a point with one point for each line of `spans`, except blank lines between two others.
+ * The first line with text keeps the time.
+ */
+function splitPoint(state: EditorState, location: BlockLocation, spans: InlineSpan[]): EditorState {
   const { block } = location;
-  const retainedIndex = lines.findIndex((line) => line.trim() !== '');
+  const lines = splitSpanLines(spans)
+    .map(createPartContent)
+    .filter((line, index, { length }) => hasText(line) || index === 0 || index === length - 1);
+  const retainedIndex = lines.findIndex(hasText);
   if (retainedIndex === -1) {
-    return spliceBlocks(state, location, 1, [{ ...block, text: '' }]);
+    return spliceBlocks(state, location, 1, [setPartText(block, '')]);
   }
-  const points = lines.map((text, index) =>
-    index === retainedIndex ? { ...block, text } : createBlock('point', state.nextId + index, text)
+  const points = lines.map((line, index) =>
+    index === retainedIndex
+      ? { ...block, ...line }
+      : createBlock('point', state.nextId + index, line.spans)
   );
   const lastPoint = points.at(-1) ?? block;
   const splitState = {
@@ -106,9 +118,10 @@ export function setBlockText(state: EditorState, blockId: number, text: string):
   if (!location) {
     return state;
   }
-  return location.block.kind === 'point' && LINE_BREAK_PATTERN.test(text)
-    ? splitPoint(state, location, text.split(LINE_BREAK_PATTERN))
-    : spliceBlocks(state, location, 1, [{ ...location.block, text }]);
+  const block = setPartText(location.block, text);
+  return block.kind === 'point' && LINE_BREAK_PATTERN.test(text)
+    ? splitPoint(state, location, block.spans)
+    : spliceBlocks(state, location, 1, [block]);
 }
 
 /** Appends a block's text to the block above it. A point with a time stays, so its time is kept. */
@@ -123,7 +136,10 @@ export function mergeWithPreviousBlock(state: EditorState, blockId: number): Edi
   if (hasTime || (block.kind !== previousBlock.kind && block.text !== '')) {
     return state;
   }
-  const mergedBlock = { ...previousBlock, text: previousBlock.text + block.text };
+  const mergedBlock = {
+    ...previousBlock,
+    ...createPartContent([...previousBlock.spans, ...block.spans]),
+  };
   const position = { sectionId, blockIndex: blockIndex - 1 };
   return requestFocus(spliceBlocks(state, position, 2, [mergedBlock]), previousBlock);
 }

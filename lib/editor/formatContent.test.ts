@@ -102,6 +102,21 @@ describe('saving', () => {
     expect(editBlock('  3. [x] Old', 0, 'New')).toBe('  3. [x] New');
   });
 
+  it.each(['### ', '> ', '> - '])('keeps the marker %j of an edited line', (marker) => {
+    expect(editBlock(`${marker}Old`, 0, 'New')).toBe(`${marker}New`);
+  });
+
+  it.each(['### Budget', '> Quote', '---', '```\na * b\n```'])(
+    'keeps %j below an edited paragraph',
+    (markdown) => {
+      expect(editBlock(`Old\n${markdown}`, 0, 'New')).toBe(`New\n${markdown}`);
+    }
+  );
+
+  it('saves an edited code block as inline code', () => {
+    expect(editBlock('```\na * b\n```', 0, '\na * c\n')).toBe('`a * c`');
+  });
+
   it('omits a point whose text was cleared', () => {
     expect(editBlock('- One [00:10]\n- Two', 0, ' ')).toBe('- Two');
   });

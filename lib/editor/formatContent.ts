@@ -1,16 +1,15 @@
 import type { DocumentContent } from '~/api/model/version';
 
-import { escapeMarkdown } from '../markdown/escapeMarkdown';
+import { formatInline } from '../markdown/formatInline';
 import { formatClockTime } from '../time/clockTime';
+import { splitSpanLines } from './spanEdits';
 import type { EditorBlock, EditorPart, EditorSection, EditorState } from './types';
 
-/** Matches a line without the whitespace around it. */
-const TRIMMED_LINE_PATTERN = /\S(?:[^\r\n]*\S)?/g;
 const LEADING_BLANK_LINES_PATTERN = /^\s*\n/;
 
 type BodyPart = EditorBlock | (EditorPart & { kind: 'heading' });
 
-export function hasText({ text }: EditorPart): boolean {
+export function hasText({ text }: Pick<EditorPart, 'text'>): boolean {
   return text.trim() !== '';
 }
 
@@ -30,18 +29,16 @@ function formatPart(part: BodyPart): string {
   if (part.source && isUnchanged(part)) {
     return part.source.markdown;
   }
+  const markdown = splitSpanLines(part.spans).map(formatInline).join('\n');
   switch (part.kind) {
     case 'heading':
-      return `## ${escapeMarkdown(part.text)}`.trimEnd();
+      return `## ${markdown.trim()}`.trimEnd();
     case 'point': {
       const timeSuffix = part.timeMs === null ? '' : ` [${formatClockTime(part.timeMs)}]`;
-      return part.marker + escapeMarkdown(part.text) + timeSuffix;
+      return part.marker + markdown.trim() + timeSuffix;
     }
     case 'text':
-      return part.text
-        .trimEnd()
-        .replace(LEADING_BLANK_LINES_PATTERN, '')
-        .replace(TRIMMED_LINE_PATTERN, escapeMarkdown);
+      return part.marker + markdown.trimEnd().replace(LEADING_BLANK_LINES_PATTERN, '');
   }
 }
 
@@ -55,7 +52,7 @@ function getSeparator(part: BodyPart, previousPart: BodyPart | undefined): strin
   return part.kind === 'point' && previousPart.kind === 'point' ? '\n' : '\n\n';
 }
 
-/** Returns the document of `state`. Edited text is escaped, so it is displayed as it was typed. */
+/** Returns the document of `state`. Typed text is escaped, so it is never read as syntax. */
 export function formatContent({
   title,
   sections,

@@ -1,4 +1,5 @@
 import { addBlock, requestFocus } from './blockEdits';
+import { setPartText } from './spanEdits';
 import type { EditorState, MoveOffset } from './types';
 
 const LINE_BREAKS_PATTERN = /[\r\n]+/g;
@@ -11,7 +12,7 @@ export function renameSection(state: EditorState, sectionId: number, name: strin
   const text = name.replace(LINE_BREAKS_PATTERN, ' ');
   const sections = state.sections.map((section) =>
     section.heading.id === sectionId
-      ? { ...section, heading: { ...section.heading, text } }
+      ? { ...section, heading: setPartText(section.heading, text) }
       : section
   );
   return { ...state, sections };
@@ -19,7 +20,7 @@ export function renameSection(state: EditorState, sectionId: number, name: strin
 
 /** Appends a section with an empty point, and focuses its heading. */
 export function addSection(state: EditorState): EditorState {
-  const heading = { id: state.nextId, text: '', source: null };
+  const heading = { id: state.nextId, text: '', spans: [], source: null };
   const sections = [...state.sections, { heading, blocks: [] }];
   const extendedState = { ...state, sections, nextId: state.nextId + 1 };
   return requestFocus(addBlock(extendedState, heading.id, 'point'), heading);

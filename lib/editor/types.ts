@@ -1,3 +1,5 @@
+import type { InlineSpan } from '../markdown/parseInline';
+
 /** What a part was parsed from, so that an unchanged part is saved exactly as it was. */
 interface PartSource {
   text: string;
@@ -12,19 +14,24 @@ export interface EditorPart {
   id: number;
   /** Plain text, without syntax or escapes. */
   text: string;
+  /** `text` with its styles, which the input does not show. */
+  spans: InlineSpan[];
   /** `null` for a part that the body did not contain. */
   source: PartSource | null;
 }
 
-interface TextBlock extends EditorPart {
+interface BlockPart extends EditorPart {
+  /** The Markdown before the first line, such as `- ` or `> `. Empty for a paragraph. */
+  marker: string;
+}
+
+interface TextBlock extends BlockPart {
   kind: 'text';
 }
 
 /** One line of a list. */
-interface PointBlock extends EditorPart {
+interface PointBlock extends BlockPart {
   kind: 'point';
-  /** The Markdown before the text, such as `- `. */
-  marker: string;
   timeMs: number | null;
 }
 

@@ -1,6 +1,12 @@
-import { compact, maxBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import { escapeMarkdown } from '../markdown/escapeMarkdown';
+import {
+  formatCode,
+  formatLink,
+  joinInlineMarkdown,
+  transformTrimmed,
+} from '../markdown/inlineSyntax';
 import type { BodyBlock } from '../markdown/parseBlocks';
 import { type InlineSpan, joinSpanTexts } from '../markdown/parseInline';
 import { formatClockTime } from '../time/clockTime';
@@ -10,11 +16,6 @@ import type { ExportContent, ExportSection } from './types';
 const CODE_FENCE = '````';
 const LIST_INDENT = '    ';
 
-/** Transforms `text` without its outer whitespace, which must stay outside emphasis markers. */
-function transformTrimmed(text: string, transform: (trimmedText: string) => string): string {
-  return text.replace(/\S(?:.*\S)?/s, transform);
-}
-
 /** Also escapes `~`, because other apps strike through the middle of `3~5명 10~12시`. */
 function escapeText(text: string): string {
   return text
@@ -22,11 +23,6 @@ function escapeText(text: string): string {
     .split('~')
     .map((part) => transformTrimmed(part, escapeMarkdown))
     .join('\\~');
-}
-
-function formatCode(code: string): string {
-  const longestRun = maxBy(code.match(/`+/g) ?? [], (run) => run.length);
-  return longestRun ? `\`${longestRun} ${code} ${longestRun}\`` : `\`${code}\``;
 }
 
 /** CommonMark ignores a marker between punctuation and a letter, as in `**예산(안)**을`. */
@@ -63,7 +59,7 @@ function formatSpan(span: InlineSpan, index: number, spans: InlineSpan[]): strin
   const styledContent = transformTrimmed(content, (trimmedText) =>
     formatEmphasis(trimmedText, span, usesHtml)
   );
-  return url ? `[${styledContent}](<${url.replace(/[\\<>]/g, '\\$&')}>)` : styledContent;
+  return url ? formatLink(styledContent, url) : styledContent;
 }
 
 function formatLine({ kind, spans, timeMs, ordinal, isChecked }: BodyBlock): string {
@@ -72,7 +68,7 @@ function formatLine({ kind, spans, timeMs, ordinal, isChecked }: BodyBlock): str
     kind === 'subheading' && '###',
     kind === 'listItem' && (ordinal ?? '-'),
     isChecked !== undefined && (isChecked ? '[x]' : '[ ]'),
-    spans.map(formatSpan).join(''),
+    joinInlineMarkdown(spans.map(formatSpan)),
     timeMs !== null && `[${formatClockTime(timeMs)}]`,
   ]).join(' ');
 }

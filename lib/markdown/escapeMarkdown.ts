@@ -4,10 +4,13 @@ const ORDERED_LIST_MARKER_PATTERN = /^(\d+)([.)])(?=\s|$)/;
 /** `parseBlocks` reads it as a list marker, and a backslash escapes only ASCII punctuation. */
 const BULLET_PATTERN = /^•/;
 
-function escapeLine(line: string): string {
+export function escapeInlineSyntax(text: string): string {
+  return text.replace(INLINE_SYNTAX_PATTERN, '\\$&');
+}
+
+/** Escapes a heading, quote or list marker at the start of the trimmed `line`. */
+export function escapeBlockMarker(line: string): string {
   return line
-    .trim()
-    .replace(INLINE_SYNTAX_PATTERN, '\\$&')
     .replace(BLOCK_MARKER_PATTERN, '\\$&')
     .replace(ORDERED_LIST_MARKER_PATTERN, '$1\\$2')
     .replace(BULLET_PATTERN, '&#8226;');
@@ -20,6 +23,6 @@ function escapeLine(line: string): string {
 export function escapeMarkdown(text: string): string {
   return text
     .split(/\r\n?|\n/)
-    .map(escapeLine)
+    .map((line) => escapeBlockMarker(escapeInlineSyntax(line.trim())))
     .join('\n');
 }
