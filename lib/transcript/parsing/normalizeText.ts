@@ -1,3 +1,7 @@
+/** An ANSI control sequence, such as a colour code in output that was saved from a terminal. */
+// eslint-disable-next-line no-control-regex
+const TERMINAL_SEQUENCE_PATTERN = /\u001b\[[\d;:?]*[A-Za-z]/g;
+
 /** Control characters other than whitespace, the zero-width space and direction marks. */
 const INVISIBLE_CHARACTER_PATTERN = /(?!\s)[\p{Cc}\u200b\u200e\u200f]/gu;
 
@@ -10,6 +14,7 @@ const EXCESS_MARKS_PATTERN = /(\p{M}{30})\p{M}+/gu;
 /** Returns `text` in NFC, trimmed and with single spaces. `\s` includes the byte order mark. */
 export function normalizeText(text: string): string {
   return text
+    .replace(TERMINAL_SEQUENCE_PATTERN, '')
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(EXCESS_MARKS_PATTERN, '$1')
     .normalize('NFC')
