@@ -21,6 +21,8 @@ describe('findMatches', () => {
     ['full-width letters', 'ＫＰＩ 보고', 'kpi', ['ＫＰＩ']],
     ['half-width kana', 'ｶﾞｲﾄﾞ', 'ガイド', ['ｶﾞｲﾄﾞ']],
     ['standalone jamo before a vowel jamo', 'ㅋㅋㅠㅠ', 'ㅋㅋ', ['ㅋㅋ']],
+    ['a straight apostrophe with a curly one', "We don't ship", 'don’t', ["don't"]],
+    ['curly quotation marks with straight ones', '“예산” 확정', '"예산"', ['“예산”']],
     ['a final sigma', 'ΟΔΟΣ', 'οδος', ['ΟΔΟΣ']],
     ['a word after characters that normalisation lengthens', 'İ… 😀 Budget', 'budget', ['Budget']],
     ['punctuation', 'Use C++ (v2.0)', 'c++ (v2.0)', ['C++', '(v2.0)']],

@@ -11,13 +11,18 @@ export interface TextRange {
 const CLUSTER_PATTERN = /.[\p{M}\u1160-\u11ff\uff9e\uff9f]+|[^\n -~가-힣ぁ-ゖァ-ヺ\u4e00-\u9fff]/gu;
 
 function normalizeCluster(cluster: string): string {
-  // Greek has two lower-case forms of Σ.
-  return cluster.normalize('NFKC').toLowerCase().replace('ς', 'σ');
+  // Greek has two lower-case forms of Σ, and an iPhone keyboard types curly quotation marks.
+  return cluster
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace('ς', 'σ')
+    .replace(/[‘’]/, "'")
+    .replace(/[“”]/, '"');
 }
 
 /**
- * Returns `text` in lower case and NFKC. Each cluster is normalised separately, because NFKC of the
- * whole text would join standalone jamo such as `ㅋㅠ` into a syllable.
+ * Returns `text` in lower case and NFKC, with straight quotation marks. Each cluster is normalised
+ * separately, because NFKC of the whole text would join standalone jamo such as `ㅋㅠ`.
  */
 export function normalizeText(text: string): string {
   return text.replace(CLUSTER_PATTERN, normalizeCluster).toLowerCase();
