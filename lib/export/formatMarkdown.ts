@@ -25,12 +25,21 @@ function escapeText(text: string): string {
     .join('\\~');
 }
 
-/** CommonMark ignores a marker between punctuation and a letter, as in `**예산(안)**을`. */
-function needsHtmlEmphasis(previousText: string, content: string, nextText: string): boolean {
-  return [
-    previousText.slice(-1) + content.slice(0, 1),
-    nextText.slice(0, 1) + content.slice(-1),
-  ].some((characters) => /^[\p{L}\p{N}][\p{P}\p{S}]$/u.test(characters));
+/**
+ * CommonMark ignores a marker between punctuation and a word, as in `**예산(안)**을`, and reads the
+ * markers of adjacent spans as one. `outerCharacter` is the one of `neighbor` next to the marker.
+ */
+function isMarkerUnsafe(
+  innerCharacter = '',
+  outerCharacter = '',
+  neighbor: InlineSpan | undefined
+): boolean {
+  if (!/\S/.test(innerCharacter) || !/\S/.test(outerCharacter)) {
+    return false;
+  }
+  const isBetweenPunctuationAndWord =
+    /[^\p{L}\p{N}]/u.test(innerCharacter) && /\P{P}/u.test(outerCharacter);
+  return isBetweenPunctuationAndWord || neighbor?.isBold === true || neighbor?.isItalic === true;
 }
 
 function formatEmphasis(
@@ -51,11 +60,10 @@ function formatEmphasis(
 function formatSpan(span: InlineSpan, index: number, spans: InlineSpan[]): string {
   const { text, isCode, url } = span;
   const content = isCode ? formatCode(text) : escapeText(text);
-  const usesHtml = needsHtmlEmphasis(
-    spans[index - 1]?.text ?? '',
-    content,
-    spans[index + 1]?.text ?? ''
-  );
+  const [previousSpan, nextSpan] = [spans[index - 1], spans[index + 1]];
+  const usesHtml =
+    isMarkerUnsafe(content.at(0), previousSpan?.text.at(-1), previousSpan) ||
+    isMarkerUnsafe(content.at(-1), nextSpan?.text.at(0), nextSpan);
   const styledContent = transformTrimmed(content, (trimmedText) =>
     formatEmphasis(trimmedText, span, usesHtml)
   );
