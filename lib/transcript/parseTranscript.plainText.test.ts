@@ -9,6 +9,13 @@ describe('"Name: text" lines', () => {
     expect(parseTurns(line)).toEqual([['민수', '네']]);
   });
 
+  it.each(['**Sarah:** Hello', '**Sarah**: Hello', '[Sarah]: Hello'])(
+    'removes the markup around the name in %j',
+    (line) => {
+      expect(parseTurns(line)).toEqual([['Sarah', 'Hello']]);
+    }
+  );
+
   it.each([
     'Speaker 1',
     'Dr. Anna van Dijk',

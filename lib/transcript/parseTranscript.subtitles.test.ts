@@ -59,6 +59,7 @@ describe('cue text', () => {
   it.each([
     '3 < 5 and 5 > 3',
     'Use List<String>',
+    'if a<b and c>d',
     'draft --> review',
     'https://example.com/?a=1&copy=2',
     '10:30 works for me',

@@ -1,7 +1,7 @@
 import type { SpeechSegment } from '~/api/model/transcript';
 
 import { isTimingLine } from './parsing/cueLines';
-import { normalizeText } from './parsing/normalizeText';
+import { normalizeLine } from './parsing/normalizeLine';
 import { parsePlainText } from './parsing/parsePlainText';
 import { parseSubtitles } from './parsing/parseSubtitles';
 
@@ -11,6 +11,6 @@ import { parseSubtitles } from './parsing/parseSubtitles';
  * Returns `[]` when `text` holds no speech, and never throws.
  */
 export function parseTranscript(text: string): SpeechSegment[] {
-  const lines = text.split(/\r\n|[\r\n\u2028\u2029]/).map(normalizeText);
+  const lines = text.split(/\r\n|[\r\n\u2028\u2029]/).map(normalizeLine);
   return lines.some((line) => isTimingLine(line)) ? parseSubtitles(lines) : parsePlainText(lines);
 }

@@ -82,6 +82,6 @@ function formatCueLine(line: string, nextLine: string | undefined): string[] {
  * Joins content lines, starting at a timing line, into the only form that the subtitle parser
  * reads correctly: one blank line between cues, three-digit milliseconds and no empty cue.
  */
-export function toStrictSrt(cueLines: string[]): string {
+export function formatStrictSrt(cueLines: string[]): string {
   return cueLines.flatMap((line, index) => formatCueLine(line, cueLines[index + 1])).join('\n');
 }

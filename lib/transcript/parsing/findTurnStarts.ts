@@ -23,13 +23,19 @@ const PREFIXED_LINE_PATTERN = new RegExp(
   `^(?:${TIME} (?:- )?)?(${LABEL})(?:(?: |(?=[[(]))${TIME})? ?${LABEL_COLON} ?`
 );
 
+/** `**Name:**`, `**Name**:` or `[Name]:` at the start of a line, with the name captured. */
+const WRAPPED_LABEL_PATTERN = new RegExp(
+  `^(?:\\*\\*(${LABEL})(?::\\*\\*|\\*\\*:)|\\[(${LABEL})\\]:)`
+);
+
 function parseHeading(line: string, lineIndex: number): Heading | null {
   const [, speakerLabel = '', time = ''] = HEADING_PATTERN.exec(line) ?? [];
   const startMs = parseClockTime(time);
   return startMs === null ? null : { lineIndex, speakerLabel, startMs, text: '' };
 }
 
-function parsePrefixedLine(line: string, lineIndex: number): TurnStart | null {
+function parsePrefixedLine(rawLine: string, lineIndex: number): TurnStart | null {
+  const line = rawLine.replace(WRAPPED_LABEL_PATTERN, '$1$2:');
   const match = PREFIXED_LINE_PATTERN.exec(line);
   if (!match) {
     return null;

@@ -4,23 +4,23 @@ import { decode } from 'html-entities';
 
 import type { SpeechSegment } from '~/api/model/transcript';
 
-import { getContentLines, isTimingLine, toStrictSrt } from './cueLines';
+import { getContentLines, isTimingLine, formatStrictSrt } from './cueLines';
 import { findPrefixedLines } from './findTurnStarts';
-import { normalizeText } from './normalizeText';
+import { normalizeLine } from './normalizeLine';
 import { parsePreamble } from './parsePreamble';
 
 const VOICE_TAG_PATTERN = /<v(?:\.[^\s<>]*)? ([^<>]*)>/;
 
 /** Only known tags are markup, so "a < b" and "List<String>" stay in the text. */
 const MARKUP_PATTERN =
-  /<\/?(?:[biucv]|lang|ruby|rt|font)(?:[ .][^<>]*)?>|<[\d:]+\.\d{3}>|\{\\an\d\}/gi;
+  /<\/?(?:[biuc]|ruby|rt)(?:\.[^\s<>]*)?>|<\/?(?:v|lang|font)(?:[ .][^<>]*)?>|<[\d:]+\.\d{3}>|\{\\an\d\}/gi;
 
 /** A dash or `>>` marks a change of speaker within a cue. */
 const SPEAKER_CHANGE_PATTERN = /^(?:-|>>) ?/;
 
 function getPlainText(markup: string): string {
   // The strict scope needs the semicolon, which keeps "&copy=1" in a URL.
-  return normalizeText(decode(markup.replace(MARKUP_PATTERN, ''), { scope: 'strict' }));
+  return normalizeLine(decode(markup.replace(MARKUP_PATTERN, ''), { scope: 'strict' }));
 }
 
 /** The text of one cue from one `<v Name>` tag to the next. */
@@ -79,6 +79,6 @@ export function parseSubtitles(lines: string[]): SpeechSegment[] {
 
   return [
     ...parsePreamble(contentLines.slice(0, firstCueIndex)),
-    ...createSegments(parseVoiceSpans(toStrictSrt(contentLines.slice(firstCueIndex)))),
+    ...createSegments(parseVoiceSpans(formatStrictSrt(contentLines.slice(firstCueIndex)))),
   ];
 }

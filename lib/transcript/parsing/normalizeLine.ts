@@ -1,5 +1,4 @@
 /** An ANSI control sequence, such as a colour code in output that was saved from a terminal. */
-// eslint-disable-next-line no-control-regex
 const TERMINAL_SEQUENCE_PATTERN = /\u001b\[[\d;:?]*[A-Za-z]/g;
 
 /** Control characters other than whitespace, the zero-width space and direction marks. */
@@ -12,7 +11,7 @@ const INVISIBLE_CHARACTER_PATTERN = /(?!\s)[\p{Cc}\u200b\u200e\u200f]/gu;
 const EXCESS_MARKS_PATTERN = /(\p{M}{30})\p{M}+/gu;
 
 /** Returns `text` in NFC, trimmed and with single spaces. `\s` includes the byte order mark. */
-export function normalizeText(text: string): string {
+export function normalizeLine(text: string): string {
   return text
     .replace(TERMINAL_SEQUENCE_PATTERN, '')
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
