@@ -4,12 +4,11 @@ import { SECTION_HEADINGS, type Template, TEMPLATE_SECTIONS } from '~/api/model/
 import type { DocumentContent, VersionContent } from '~/api/model/version';
 
 import { getPlainLines } from '../markdown/getPlainLines';
-import { parseBody } from '../markdown/parseBody';
+import { parseBody, SUMMARY_HEADINGS } from '../markdown/parseBody';
 import { joinSpanTexts } from '../markdown/parseInline';
 import { joinSections } from '../markdown/sections';
 
 const MAX_SUMMARY_LENGTH = 4_000;
-const SUMMARY_HEADINGS: (string | null)[] = Object.values(SECTION_HEADINGS.summary);
 
 export function isSameContent(left: DocumentContent, right: DocumentContent): boolean {
   return left.title === right.title && left.body === right.body;

@@ -67,7 +67,7 @@ function createLine({ text, isHeading, timeMs }: PlainLine, change: DiffSpan['ch
   return { change, isHeading, timeMs, spans: [{ change, text }] };
 }
 
-function toComparableLine(line: PlainLine): ComparableLine {
+function createComparableLine(line: PlainLine): ComparableLine {
   const words = tokenizeText(line.text).filter((token) => WORD_PATTERN.test(token));
   return { ...line, words: new Set(words) };
 }
@@ -92,8 +92,8 @@ function isSimilarLine(left: ComparableLine, right: ComparableLine): boolean {
 /** Describes how `newLines` replaced `oldLines`, pairing each line with a similar one. */
 function diffReplacedLines(oldLines: PlainLine[], newLines: PlainLine[]): DiffLine[] {
   const changes = diffItems(
-    oldLines.map(toComparableLine),
-    newLines.map(toComparableLine),
+    oldLines.map(createComparableLine),
+    newLines.map(createComparableLine),
     isSimilarLine
   );
   const lines: DiffLine[] = [];

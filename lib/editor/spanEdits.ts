@@ -1,16 +1,10 @@
 import { type InlineSpan, joinSpanTexts } from '../markdown/parseInline';
+import type { TextRange } from '../search/normalizeText';
 import type { EditorPart } from './types';
 
 const LOW_SURROGATE_PATTERN = /[\udc00-\udfff]/;
 
-/** The range of the old text that an edit replaced. */
-interface ReplacedRange {
-  startIndex: number;
-  /** Exclusive. */
-  endIndex: number;
-}
-
-interface PositionedSpan extends ReplacedRange {
+interface PositionedSpan extends TextRange {
   span: InlineSpan;
 }
 
@@ -41,11 +35,12 @@ function getCommonSuffixLength(left: string, right: string): number {
   return LOW_SURROGATE_PATTERN.test(left.charAt(left.length - length)) ? length - 1 : length;
 }
 
+/** Returns the range of `oldText` that was replaced to give `newText`. */
 function findReplacedRange(
   oldSpans: PositionedSpan[],
   oldText: string,
   newText: string
-): ReplacedRange {
+): TextRange {
   const prefixLength = getCommonPrefixLength(oldText, newText);
   const suffixLength = getCommonSuffixLength(oldText, newText);
   const removedLength = Math.max(oldText.length - newText.length, 0);
@@ -64,7 +59,7 @@ function findReplacedRange(
 }
 
 /** An insertion at the boundary of a span is outside it. */
-function containsRange(span: PositionedSpan, { startIndex, endIndex }: ReplacedRange): boolean {
+function containsRange(span: PositionedSpan, { startIndex, endIndex }: TextRange): boolean {
   return startIndex === endIndex
     ? span.startIndex < startIndex && endIndex < span.endIndex
     : span.startIndex <= startIndex && endIndex <= span.endIndex;

@@ -3,7 +3,7 @@ import { SECTION_HEADINGS } from '~/api/model/template';
 import { type BodyBlock, parseBlocks } from './parseBlocks';
 import { joinSpanTexts } from './parseInline';
 
-const SUMMARY_HEADINGS: string[] = Object.values(SECTION_HEADINGS.summary);
+export const SUMMARY_HEADINGS: (string | null)[] = Object.values(SECTION_HEADINGS.summary);
 
 export interface BodySection {
   /** Plain text; `null` for the blocks before the first heading. */
