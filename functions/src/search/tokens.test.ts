@@ -15,6 +15,7 @@ describe('createQueryTokens', () => {
       '산'.normalize('NFD'),
       '😀',
       '.',
+      '’',
       ' '
     );
     const textsArbitrary = fc.tuple(fc.string({ unit }), fc.string({ unit }), fc.string({ unit }));
@@ -31,6 +32,14 @@ describe('createQueryTokens', () => {
 
   it('returns a token for a query of one character', () => {
     expect(createQueryTokens('앱')).toHaveLength(1);
+  });
+
+  it('returns no token that depends on the form of a quotation mark', () => {
+    expect(createQueryTokens('don’t')).toEqual(createQueryTokens('don t'));
+  });
+
+  it('returns a token for a query of only a quotation mark', () => {
+    expect(createQueryTokens('"')).toHaveLength(1);
   });
 
   it('returns at most 16 tokens', () => {

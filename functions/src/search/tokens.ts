@@ -5,6 +5,9 @@ const MAX_QUERY_TOKEN_COUNT = 16;
 
 const ASCII_TRIGRAM_PATTERN = /^[!-~]{3}$/;
 
+/** A stored token record can hold a curly mark that the query has as a straight one. */
+const QUOTATION_MARK_PATTERN = /['"‘’“”]/g;
+
 /** Two Hangul syllables are selective, but two Latin letters are not, so ASCII adds trigrams. */
 function getNGrams(word: string): string[] {
   const characters = Array.from(word);
@@ -26,6 +29,7 @@ export function createTokens(text: string): string[] {
 
 /** Returns the longest tokens of `query`, which are the most selective. */
 export function createQueryTokens(query: string): string[] {
-  const tokens = createTokens(query).sort((left, right) => right.length - left.length);
+  const unquotedQuery = query.replace(QUOTATION_MARK_PATTERN, ' ').trim() || query;
+  const tokens = createTokens(unquotedQuery).sort((left, right) => right.length - left.length);
   return tokens.slice(0, MAX_QUERY_TOKEN_COUNT);
 }
