@@ -166,7 +166,10 @@ module.exports = defineConfig(
   },
   restrictImports(
     ['components/**'],
-    [{ regex: FIREBASE_PACKAGE_PATTERN, message: 'Components reach Firebase through hooks.' }]
+    [
+      { regex: FIREBASE_PACKAGE_PATTERN, message: 'Components reach Firebase through hooks.' },
+      { regex: '^@shopify/flash-list$', importNames: ['FlashList'], message: 'Use RecyclingList.' },
+    ]
   ),
   restrictImports(
     ['api/model/**', 'lib/**'],

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NextPageStatus } from '~/components/shared/NextPageStatus';
+import { RecyclingList } from '~/components/ui/RecyclingList';
 import { LIST_CONTENT_STYLE } from '~/components/ui/theme/layout';
 import type { PagedQueryResult } from '~/hooks/usePagedQuery';
 import { type FeedItem, getFeedKey, getFeedKind, isPinned, isPoll } from '~/lib/board/feed';
@@ -34,7 +35,7 @@ export function FeedList({ result }: { result: PagedQueryResult<FeedItem> }): Re
   }
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       testID="board-feed"
       data={items}

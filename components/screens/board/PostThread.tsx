@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Post, PostComment } from '~/api/model/post';
+import { RecyclingList } from '~/components/ui/RecyclingList';
 import { CARD_GAP, LIST_CONTENT_STYLE } from '~/components/ui/theme/layout';
 import { useComments } from '~/hooks/usePosts';
 
@@ -33,7 +34,7 @@ export function PostThread({ post, isPending }: { post: Post; isPending: boolean
 
   return (
     <View className="flex-1">
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={comments}
         keyExtractor={({ id }) => id}

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
+import { RecyclingList } from '~/components/ui/RecyclingList';
 import { LIST_CONTENT_STYLE } from '~/components/ui/theme/layout';
 import { type CalendarEntry, type EntriesByDay, isEvent } from '~/lib/calendar/calendarEntries';
 
@@ -51,7 +51,7 @@ export function EntryList({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={Object.entries(entriesByDay).flatMap(([dayKey, entries]) => [dayKey, ...entries])}
       keyExtractor={getItemKey}
       getItemType={getItemType}

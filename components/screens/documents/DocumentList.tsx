@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GroupDocument } from '~/api/model/document';
 import { NextPageStatus } from '~/components/shared/NextPageStatus';
+import { RecyclingList } from '~/components/ui/RecyclingList';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { LIST_CONTENT_STYLE } from '~/components/ui/theme/layout';
 import { useDateFormatter } from '~/hooks/useDateFormatter';
@@ -47,7 +47,7 @@ export function DocumentList({ groupId, result, header }: DocumentListProps): Re
   }
 
   return (
-    <FlashList
+    <RecyclingList
       testID="document-list"
       data={items}
       keyExtractor={({ key }) => key}

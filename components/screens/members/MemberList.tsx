@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { orderBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import type { Member } from '~/api/model/group';
 import { useMemberLookup } from '~/components/shared/useMemberLookup';
 import { AppText } from '~/components/ui/AppText';
 import { InlineNotice } from '~/components/ui/InlineNotice';
+import { RecyclingList } from '~/components/ui/RecyclingList';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { LIST_CONTENT_STYLE } from '~/components/ui/theme/layout';
 import { useIsAdmin } from '~/hooks/useGroups';
@@ -41,7 +41,7 @@ export function MemberList({ groupId, members }: MemberListProps): ReactElement 
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         data={sortedMembers}
         keyExtractor={(member) => member.userId}
         contentContainerStyle={LIST_CONTENT_STYLE}

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { groupBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { NotificationRecord } from '~/api/model/notification';
 import { NextPageStatus } from '~/components/shared/NextPageStatus';
+import { RecyclingList } from '~/components/ui/RecyclingList';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { LIST_CONTENT_STYLE } from '~/components/ui/theme/layout';
 import { useDayFormatter } from '~/hooks/useDayFormatter';
@@ -43,7 +43,7 @@ export function NotificationList({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}

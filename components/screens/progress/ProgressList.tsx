@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StudyUnit } from '~/api/model/study';
 import { useMemberLookup } from '~/components/shared/useMemberLookup';
 import { CardSegment } from '~/components/ui/CardSegment';
+import { RecyclingList } from '~/components/ui/RecyclingList';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { Spinner } from '~/components/ui/Spinner';
 import { LIST_CONTENT_STYLE } from '~/components/ui/theme/layout';
@@ -87,7 +87,7 @@ export function ProgressList({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={createListItems(units, members)}
       keyExtractor={({ type, id }) => `${type}/${id}`}
       getItemType={({ type }) => type}

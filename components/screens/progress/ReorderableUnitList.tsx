@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import type { StudyUnit } from '~/api/model/study';
 import { ActionSheet } from '~/components/ui/ActionSheet';
 import { AppText } from '~/components/ui/AppText';
 import { IconButton } from '~/components/ui/IconButton';
+import { RecyclingList } from '~/components/ui/RecyclingList';
 import { SCREEN_GUTTER } from '~/components/ui/theme/layout';
 
 import { UnitRow } from './UnitRow';
@@ -23,7 +23,7 @@ export function ReorderableUnitList({ units, onMove }: ReorderableUnitListProps)
 
   return (
     <View className="flex-1">
-      <FlashList
+      <RecyclingList
         data={units}
         keyExtractor={({ id }) => id}
         // The list would otherwise scroll when its first visible unit moves.

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { searchQuerySchema, type SearchRequest, type SearchResult } from '~/api/model/search';
 import { KeyboardSpacer } from '~/components/ui/KeyboardSpacer';
 import { ListSkeleton } from '~/components/ui/ListSkeleton';
+import { RecyclingList } from '~/components/ui/RecyclingList';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { StateView } from '~/components/ui/StateView';
 import { LIST_CONTENT_STYLE } from '~/components/ui/theme/layout';
@@ -43,7 +44,7 @@ function SearchResultList({ groupId, query, filter, onClear }: SearchResultsProp
 
   if (results.length > 0) {
     return (
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={results}
         keyExtractor={({ documentId }) => documentId}

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Task } from '~/api/model/task';
+import { RecyclingList } from '~/components/ui/RecyclingList';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { LIST_CONTENT_STYLE } from '~/components/ui/theme/layout';
 import { useNow } from '~/hooks/useNow';
@@ -46,7 +46,7 @@ export function TaskList({
   const now = useNow();
 
   return (
-    <FlashList
+    <RecyclingList
       data={createTaskSections(tasks, now).flatMap(createListItems)}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}

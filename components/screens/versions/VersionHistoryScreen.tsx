@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NextPageStatus } from '~/components/shared/NextPageStatus';
 import { QueryView } from '~/components/shared/QueryView';
 import { StackHeader } from '~/components/shared/StackHeader';
+import { RecyclingList } from '~/components/ui/RecyclingList';
 import { Screen } from '~/components/ui/Screen';
 import { LIST_CONTENT_STYLE } from '~/components/ui/theme/layout';
 import { useVersions } from '~/hooks/useVersions';
@@ -26,7 +26,7 @@ export function VersionHistoryScreen({
       <StackHeader title={t('editor.history.title')} />
       <QueryView result={{ ...result, data }}>
         {(versions) => (
-          <FlashList
+          <RecyclingList
             data={versions}
             keyExtractor={({ id }) => id}
             renderItem={({ item, index }) => (

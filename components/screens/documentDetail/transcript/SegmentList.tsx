@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 
 import type { TranscriptSegment } from '~/api/model/transcript';
+import { RecyclingList } from '~/components/ui/RecyclingList';
 import { LIST_CONTENT_STYLE } from '~/components/ui/theme/layout';
 import { useMotionDurationMs } from '~/components/ui/theme/useMotionDurationMs';
 
@@ -66,7 +67,7 @@ export function SegmentList({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       testID="transcript-list"
       data={segments}
