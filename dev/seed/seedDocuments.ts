@@ -4,13 +4,13 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { getCollectionPath, getDocumentSubcollectionPath } from '~/api/model/paths';
 import { taskSchema } from '~/api/model/task';
 import { listEntities } from '~/functions/src/common/entities';
-import type { ProcessingClients } from '~/functions/src/processing/types';
-import { getUploadKey } from '~/functions/src/recordings/audioObjects';
 import {
   getDocumentReference,
   getTombstoneReference,
   requireDocument,
-} from '~/functions/src/recordings/recordingEntities';
+} from '~/functions/src/common/recordingEntities';
+import type { ProcessingClients } from '~/functions/src/processing/types';
+import { getUploadKey } from '~/functions/src/recordings/audioObjects';
 
 import { FakeMinutesGenerator } from '../functions/clients/FakeMinutesGenerator';
 import { FakeObjectStorage } from '../functions/clients/FakeObjectStorage';

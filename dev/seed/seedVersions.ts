@@ -3,7 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import {
   getDocumentReference,
   getTombstoneReference,
-} from '~/functions/src/recordings/recordingEntities';
+} from '~/functions/src/common/recordingEntities';
 
 import { getSeedTime } from './getSeedTime';
 import { SEED_GROUPS } from './groups';

@@ -5,11 +5,11 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import type { GroupDocument } from '~/api/model/document';
 import type { MediaKey, Recording } from '~/api/model/recording';
-import { createJob, enqueueCurrentJob, type JobQueue } from '~/functions/src/processing/jobs';
 import {
   getDocumentReference,
   getRecordingReference,
-} from '~/functions/src/recordings/recordingEntities';
+} from '~/functions/src/common/recordingEntities';
+import { createJob, enqueueCurrentJob, type JobQueue } from '~/functions/src/processing/jobs';
 
 type OwnerFields = Omit<Recording, 'id' | 'remoteKey' | 'stage'>;
 

@@ -1,5 +1,5 @@
 import { saveVersion } from '~/api/service/versionWrites';
-import { requireDocument } from '~/functions/src/recordings/recordingEntities';
+import { requireDocument } from '~/functions/src/common/recordingEntities';
 
 import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getDocumentReference } from '~/functions/src/recordings/recordingEntities';
+import { getDocumentReference } from '~/functions/src/common/recordingEntities';
 
 import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';

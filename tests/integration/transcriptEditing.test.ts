@@ -7,8 +7,8 @@ import {
   linkSpeakerCallable,
   renameSpeakerCallable,
 } from '~/api/model/transcriptEditing';
+import { requireDocument } from '~/functions/src/common/recordingEntities';
 import { correctSegmentText } from '~/functions/src/documents/correctSegment';
-import { requireDocument } from '~/functions/src/recordings/recordingEntities';
 import { listSegments } from '~/functions/src/transcripts/transcriptPages';
 import { invokeCallable } from '~/platform/backend';
 

@@ -1,9 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import {
-  getDocumentReference,
-  requireDocument,
-} from '~/functions/src/recordings/recordingEntities';
+import { getDocumentReference, requireDocument } from '~/functions/src/common/recordingEntities';
 
 import { pressButton } from '../e2e/support/pressButton';
 import { createTestGroup } from '../support/createTestGroup';

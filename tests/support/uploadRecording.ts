@@ -14,7 +14,7 @@ import {
   getDocumentReference,
   getRecordingReference,
   requireRecording,
-} from '~/functions/src/recordings/recordingEntities';
+} from '~/functions/src/common/recordingEntities';
 import { invokeCallable } from '~/platform/backend';
 
 import type { TestUser } from './createTestUser';

@@ -14,7 +14,7 @@ import type { RequestOf } from '../common/createCallable';
 import { requireEntity } from '../common/entities';
 import { requireMember } from '../common/membership';
 import { enforceRateLimit } from '../common/rateLimit';
-import { getDocumentReference, requireDocument } from '../recordings/recordingEntities';
+import { getDocumentReference, requireDocument } from '../common/recordingEntities';
 
 export async function classifyDocument(
   { groupId, documentId, change }: RequestOf<typeof classifyDocumentCallable>,

@@ -16,8 +16,8 @@ import type { ServiceClients } from '../clients/types';
 import type { RequestOf } from '../common/createCallable';
 import { requireMember } from '../common/membership';
 import { enforceRateLimit } from '../common/rateLimit';
+import { requireDocument, requireRecording } from '../common/recordingEntities';
 import { getTargetLanguage, validateTranslation } from '../processing/translateStage';
-import { requireDocument, requireRecording } from '../recordings/recordingEntities';
 import { updateSegment } from '../transcripts/updateSegment';
 
 /** The user waits for the correction, so a slow translation is given up. */

@@ -10,7 +10,7 @@ import type { linkSpeakerCallable, renameSpeakerCallable } from '~/api/model/tra
 import type { RequestOf } from '../common/createCallable';
 import { listEntities, requireEntity } from '../common/entities';
 import { requireMember } from '../common/membership';
-import { getDocumentReference, requireDocument } from '../recordings/recordingEntities';
+import { getDocumentReference, requireDocument } from '../common/recordingEntities';
 
 function writeSpeaker(
   { id, groupId, speakers }: GroupDocument,

@@ -10,7 +10,7 @@ import { getVersionPath } from '~/api/model/version';
 
 import { listEntities } from '../common/entities';
 import { listMembers } from '../common/membership';
-import { getDocumentReference, requireDocument } from '../recordings/recordingEntities';
+import { getDocumentReference, requireDocument } from '../common/recordingEntities';
 import { createTasks } from './createTasks';
 import { formatBody } from './formatBody';
 import { getSourceStartMs } from './getSourceStartMs';

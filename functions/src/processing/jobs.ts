@@ -18,7 +18,7 @@ import {
 } from '~/api/model/recording';
 
 import { findEntity } from '../common/entities';
-import { getRecordingReference } from '../recordings/recordingEntities';
+import { getRecordingReference } from '../common/recordingEntities';
 
 /** The payload of a queue task. */
 export const jobKeySchema = mediaKeySchema.extend({ jobId: z.uuid() });

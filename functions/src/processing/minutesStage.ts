@@ -5,9 +5,9 @@ import { getSpeakerNames } from '~/lib/transcript/speakerNames';
 
 import type { GeneratedMinutes } from '../clients/types';
 import { listMembers } from '../common/membership';
+import { requireDocument } from '../common/recordingEntities';
 import { storeMinutes } from '../minutes/storeMinutes';
 import { validateMinutes } from '../minutes/validateMinutes';
-import { requireDocument } from '../recordings/recordingEntities';
 import { listSegments } from '../transcripts/transcriptPages';
 import { completeProcessing, createJob, runJobTransaction } from './jobs';
 import { getTargetLanguage } from './translateStage';

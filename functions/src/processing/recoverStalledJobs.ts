@@ -3,7 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { recordingSchema } from '~/api/model/recording';
 
 import { listEntities } from '../common/entities';
-import { getRecordingReference } from '../recordings/recordingEntities';
+import { getRecordingReference } from '../common/recordingEntities';
 import { TASK_TIMEOUT_SEC } from './CloudTasksJobQueue';
 import {
   enqueueCurrentJob,

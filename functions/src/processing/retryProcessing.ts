@@ -5,7 +5,7 @@ import { isRetryableRecordingError, type MediaKey } from '~/api/model/recording'
 
 import { requireMember } from '../common/membership';
 import { enforceRateLimit } from '../common/rateLimit';
-import { requireRecording } from '../recordings/recordingEntities';
+import { requireRecording } from '../common/recordingEntities';
 import { createJob, enqueueCurrentJob, type JobQueue } from './jobs';
 
 /** Resumes a failed recording at the stage that failed. A repeated call succeeds without effect. */

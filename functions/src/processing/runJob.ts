@@ -2,8 +2,8 @@ import * as logger from 'firebase-functions/logger';
 
 import type { ProcessingStage, RecordingError } from '~/api/model/recording';
 
+import { requireRecording } from '../common/recordingEntities';
 import { AudioError } from '../recordings/audioFile';
-import { requireRecording } from '../recordings/recordingEntities';
 import { TASK_TIMEOUT_SEC } from './CloudTasksJobQueue';
 import {
   enqueueCurrentJob,

@@ -2,7 +2,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import type { MediaKey } from '~/api/model/recording';
 
-import { getRecordingReference } from '../recordings/recordingEntities';
+import { getRecordingReference } from '../common/recordingEntities';
 import { createJob, enqueueCurrentJob, type JobQueue } from './jobs';
 
 /** Starts the transcription of a recording that is `uploaded`. Idempotent. */

@@ -1,10 +1,10 @@
 import { LIMITS } from '~/api/model/limits';
 import type { TranscriptSegment } from '~/api/model/transcript';
 
+import { getDocumentReference, getRecordingReference } from '../common/recordingEntities';
 import { AudioError, type AudioFile, readAudioFile } from '../recordings/audioFile';
 import { getUploadKey, putProcessedAudio } from '../recordings/audioObjects';
 import { scheduleCleanup } from '../recordings/cleanupJobs';
-import { getDocumentReference, getRecordingReference } from '../recordings/recordingEntities';
 import { createSegments } from '../transcripts/createSegments';
 import { paginateSegments } from '../transcripts/paginateSegments';
 import { createSpeakers } from '../transcripts/speakers';

@@ -3,7 +3,7 @@ import type { Recording } from '~/api/model/recording';
 import { transcriptPageSchema, type TranscriptSegment } from '~/api/model/transcript';
 
 import { requireEntity } from '../common/entities';
-import { requireDocument } from '../recordings/recordingEntities';
+import { requireDocument } from '../common/recordingEntities';
 import { getPagesCollection, writePages } from '../transcripts/transcriptPages';
 import { completeProcessing, createJob, runJobTransaction } from './jobs';
 import type { StageContext } from './types';

@@ -3,8 +3,8 @@ import type { MediaKey } from '~/api/model/recording';
 
 import type { ObjectStorage } from '../clients/types';
 import { assertOwnerOrAdmin, requireMember } from '../common/membership';
+import { getRecordingReference, requireRecording } from '../common/recordingEntities';
 import { deleteAudioObjects } from './audioObjects';
-import { getRecordingReference, requireRecording } from './recordingEntities';
 
 /** Deletes a recording's audio and keeps its transcript and minutes. */
 export async function deleteAudio(

@@ -14,15 +14,15 @@ import type { ObjectStorage } from '../clients/types';
 import { deleteQueryResults, deleteReferences, listReferences } from '../common/bulkWrites';
 import { findEntity } from '../common/entities';
 import { assertOwnerOrAdmin, requireMember } from '../common/membership';
-import { deleteNotifications } from '../notifications/deleteNotifications';
-import { getJobReference } from '../processing/jobs';
-import { deleteAudioObjects } from './audioObjects';
-import { scheduleCleanup } from './cleanupJobs';
 import {
   getDocumentReference,
   getRecordingReference,
   getTombstoneReference,
-} from './recordingEntities';
+} from '../common/recordingEntities';
+import { deleteNotifications } from '../notifications/deleteNotifications';
+import { getJobReference } from '../processing/jobs';
+import { deleteAudioObjects } from './audioObjects';
+import { scheduleCleanup } from './cleanupJobs';
 
 const EMPTY_TASK_SOURCE = {
   documentId: null,

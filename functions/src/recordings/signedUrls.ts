@@ -5,8 +5,8 @@ import type { ObjectStorage } from '../clients/types';
 import type { RequestOf } from '../common/createCallable';
 import { requireMember } from '../common/membership';
 import { enforceRateLimit } from '../common/rateLimit';
+import { requireRecording } from '../common/recordingEntities';
 import { getUploadKey } from './audioObjects';
-import { requireRecording } from './recordingEntities';
 
 const UPLOAD_URL_TTL_SEC = 15 * 60;
 const PLAYBACK_URL_TTL_SEC = 60 * 60;

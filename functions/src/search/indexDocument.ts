@@ -6,7 +6,7 @@ import { transcriptPageSchema } from '~/api/model/transcript';
 
 import type { ServiceClients } from '../clients/types';
 import { listEntities, parseSnapshot } from '../common/entities';
-import { getDocumentReference } from '../recordings/recordingEntities';
+import { getDocumentReference } from '../common/recordingEntities';
 import { getPagesCollection } from '../transcripts/transcriptPages';
 import { createPassages, type PassageDraft } from './createPassages';
 import {

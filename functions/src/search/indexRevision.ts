@@ -3,7 +3,7 @@ import { type DocumentSnapshot, getFirestore, type Transaction } from 'firebase-
 import type { DocumentKey, GroupDocument } from '~/api/model/document';
 
 import { hashText } from '../common/hashText';
-import { getDocumentReference, getTombstoneReference } from '../recordings/recordingEntities';
+import { getDocumentReference, getTombstoneReference } from '../common/recordingEntities';
 
 const REVISION_FIELDS: (keyof GroupDocument)[] = [
   'currentVersion',

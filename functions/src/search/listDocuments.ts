@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import type { DocumentKey } from '~/api/model/document';
 
 import { parseSnapshot } from '../common/entities';
-import { getDocumentReference } from '../recordings/recordingEntities';
+import { getDocumentReference } from '../common/recordingEntities';
 
 /**
  * Reads the fields in `schema` of each document that still exists, in order. Index records outlive

@@ -9,7 +9,7 @@ import {
 import { MAX_RELATED_DOCUMENT_COUNT, MIN_LINK_SCORE } from '~/api/model/link';
 import { getDocumentSubcollectionPath } from '~/api/model/paths';
 
-import { getDocumentReference } from '../recordings/recordingEntities';
+import { getDocumentReference } from '../common/recordingEntities';
 import { type IndexTarget, runIndexTransaction } from './indexRevision';
 import { findNearestPassages, getPassagesCollection, type ScoredPassage } from './passages';
 

@@ -10,14 +10,14 @@ import { type SpeechSegment } from '~/api/model/transcript';
 
 import { findEntity } from '../common/entities';
 import { listMembers, requireMember } from '../common/membership';
-import { truncateText } from '../common/truncateText';
-import { matchAssignee } from '../minutes/matchAssignee';
-import { createJob, enqueueCurrentJob, type JobQueue } from '../processing/jobs';
 import {
   getDocumentReference,
   getRecordingReference,
   getTombstoneReference,
-} from '../recordings/recordingEntities';
+} from '../common/recordingEntities';
+import { truncateText } from '../common/truncateText';
+import { matchAssignee } from '../minutes/matchAssignee';
+import { createJob, enqueueCurrentJob, type JobQueue } from '../processing/jobs';
 import { createSegments } from './createSegments';
 import { paginateSegments } from './paginateSegments';
 import { createSpeakers } from './speakers';

@@ -13,7 +13,7 @@ import {
 } from '~/api/model/transcript';
 
 import { listEntities } from '../common/entities';
-import { getDocumentReference } from '../recordings/recordingEntities';
+import { getDocumentReference } from '../common/recordingEntities';
 
 export function getPagesCollection(groupId: string, documentId: string): CollectionReference {
   const path = getDocumentSubcollectionPath(groupId, documentId, 'transcriptPages');

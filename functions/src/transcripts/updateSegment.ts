@@ -5,7 +5,7 @@ import { AppError } from '~/api/model/errors';
 import { transcriptPageSchema, type TranscriptSegment } from '~/api/model/transcript';
 
 import { listEntities } from '../common/entities';
-import { getDocumentReference } from '../recordings/recordingEntities';
+import { getDocumentReference } from '../common/recordingEntities';
 import { moveTalkTime } from './speakers';
 import { getPagesCollection, writePages } from './transcriptPages';
 

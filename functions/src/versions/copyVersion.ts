@@ -5,7 +5,7 @@ import { documentVersionSchema, getVersionPath, isVersionCopied } from '~/api/mo
 import { extractSummary } from '~/lib/editor/content';
 
 import { findEntity } from '../common/entities';
-import { getDocumentReference } from '../recordings/recordingEntities';
+import { getDocumentReference } from '../common/recordingEntities';
 
 /** Copies `version` to its document. A repeated, late or post-deletion call changes nothing. */
 export async function copyVersion(documentKey: DocumentKey, version: number): Promise<void> {

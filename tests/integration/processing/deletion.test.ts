@@ -1,14 +1,14 @@
 import { deleteDocumentCallable } from '~/api/model/document';
 import { deleteAudioCallable, type MediaKey } from '~/api/model/recording';
 import type { Task } from '~/api/model/task';
-import { getUploadKey } from '~/functions/src/recordings/audioObjects';
-import { getCleanupJobsCollection } from '~/functions/src/recordings/cleanupJobs';
-import { deleteDocumentData } from '~/functions/src/recordings/deleteDocument';
 import {
   getDocumentReference,
   getRecordingReference,
   getTombstoneReference,
-} from '~/functions/src/recordings/recordingEntities';
+} from '~/functions/src/common/recordingEntities';
+import { getUploadKey } from '~/functions/src/recordings/audioObjects';
+import { getCleanupJobsCollection } from '~/functions/src/recordings/cleanupJobs';
+import { deleteDocumentData } from '~/functions/src/recordings/deleteDocument';
 import { runCleanupJobs } from '~/functions/src/recordings/runCleanupJobs';
 import { invokeCallable } from '~/platform/backend';
 

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { SECTION_HEADINGS, TEMPLATE_SECTIONS, templateSchema } from '~/api/model/template';
 import { documentVersionSchema } from '~/api/model/version';
 import { requireEntity } from '~/functions/src/common/entities';
-import { getDocumentReference } from '~/functions/src/recordings/recordingEntities';
+import { getDocumentReference } from '~/functions/src/common/recordingEntities';
 import { splitSections } from '~/lib/markdown/sections';
 
 import { adminFirestore } from '../../support/admin';

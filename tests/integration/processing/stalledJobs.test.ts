@@ -1,4 +1,5 @@
 import { writeRecording } from '~/dev/seed/writeRecording';
+import { getRecordingReference } from '~/functions/src/common/recordingEntities';
 import { CloudTasksJobQueue } from '~/functions/src/processing/CloudTasksJobQueue';
 import { getJobReference, type Job } from '~/functions/src/processing/jobs';
 import {
@@ -6,7 +7,6 @@ import {
   STALL_TIMEOUT_MS,
 } from '~/functions/src/processing/recoverStalledJobs';
 import { retryProcessing } from '~/functions/src/processing/retryProcessing';
-import { getRecordingReference } from '~/functions/src/recordings/recordingEntities';
 
 import { createHarness, createTeam, enqueueRecording, type Harness, type Team } from './support';
 

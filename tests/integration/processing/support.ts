@@ -10,8 +10,8 @@ import {
   writeRecording,
 } from '~/dev/seed/writeRecording';
 import { listEntities } from '~/functions/src/common/entities';
+import { requireDocument, requireRecording } from '~/functions/src/common/recordingEntities';
 import { getUploadKey } from '~/functions/src/recordings/audioObjects';
-import { requireDocument, requireRecording } from '~/functions/src/recordings/recordingEntities';
 import { listSegments } from '~/functions/src/transcripts/transcriptPages';
 
 import { adminFirestore } from '../../support/admin';

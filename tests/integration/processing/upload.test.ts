@@ -4,8 +4,8 @@ import {
   retryProcessingCallable,
 } from '~/api/model/recording';
 import { readSampleAudio } from '~/dev/seed/writeRecording';
+import { requireDocument } from '~/functions/src/common/recordingEntities';
 import { CloudTasksJobQueue } from '~/functions/src/processing/CloudTasksJobQueue';
-import { requireDocument } from '~/functions/src/recordings/recordingEntities';
 import { listSegments } from '~/functions/src/transcripts/transcriptPages';
 import { invokeCallable } from '~/platform/backend';
 

@@ -1,4 +1,4 @@
-import { getDocumentReference } from '~/functions/src/recordings/recordingEntities';
+import { getDocumentReference } from '~/functions/src/common/recordingEntities';
 import { askQuestion } from '~/functions/src/search/askQuestion';
 
 import { exhaustRateLimit } from '../../support/exhaustRateLimit';

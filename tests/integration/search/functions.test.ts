@@ -1,7 +1,7 @@
 import { askQuestionCallable } from '~/api/model/ask';
 import { LIMITS } from '~/api/model/limits';
 import { searchDocumentsCallable } from '~/api/model/search';
-import { getDocumentReference } from '~/functions/src/recordings/recordingEntities';
+import { getDocumentReference } from '~/functions/src/common/recordingEntities';
 import { listCandidates } from '~/functions/src/search/tokenRecords';
 import { invokeCallable } from '~/platform/backend';
 

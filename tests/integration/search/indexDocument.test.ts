@@ -1,10 +1,7 @@
 import { subHours } from 'date-fns';
 import { range } from 'es-toolkit';
 
-import {
-  getTombstoneReference,
-  requireDocument,
-} from '~/functions/src/recordings/recordingEntities';
+import { getTombstoneReference, requireDocument } from '~/functions/src/common/recordingEntities';
 import { indexDocument } from '~/functions/src/search/indexDocument';
 import { resumePendingIndexes } from '~/functions/src/search/resumePendingIndexes';
 import { getTokenRecordReference } from '~/functions/src/search/tokenRecords';

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { getDocumentSubcollectionPath } from '~/api/model/paths';
-import { getDocumentReference } from '~/functions/src/recordings/recordingEntities';
+import { getDocumentReference } from '~/functions/src/common/recordingEntities';
 import { indexDocument } from '~/functions/src/search/indexDocument';
 
 import { adminFirestore } from '../../support/admin';

@@ -1,6 +1,6 @@
 import { chunk, range } from 'es-toolkit';
 
-import { getDocumentReference } from '~/functions/src/recordings/recordingEntities';
+import { getDocumentReference } from '~/functions/src/common/recordingEntities';
 import { MAX_TOKEN_COUNT } from '~/functions/src/search/tokenRecords';
 
 import { countDocumentReads } from '../../support/search/countDocumentReads';

@@ -4,11 +4,8 @@ import type { DocumentKey, GroupDocument } from '~/api/model/document';
 import { FakeAnswerGenerator } from '~/dev/functions/clients/FakeAnswerGenerator';
 import { FakeEmbedder } from '~/dev/functions/clients/FakeEmbedder';
 import { FakeObjectStorage } from '~/dev/functions/clients/FakeObjectStorage';
+import { getDocumentReference, requireDocument } from '~/functions/src/common/recordingEntities';
 import { deleteDocumentData } from '~/functions/src/recordings/deleteDocument';
-import {
-  getDocumentReference,
-  requireDocument,
-} from '~/functions/src/recordings/recordingEntities';
 import { indexDocument } from '~/functions/src/search/indexDocument';
 import { searchDocuments } from '~/functions/src/search/searchDocuments';
 import { type SegmentChanges, updateSegment } from '~/functions/src/transcripts/updateSegment';

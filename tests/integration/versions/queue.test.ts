@@ -7,7 +7,7 @@ import {
 import { saveVersion } from '~/api/service/versionWrites';
 import { openStorage } from '~/database/migrations';
 import { Outbox } from '~/database/Outbox';
-import { requireDocument } from '~/functions/src/recordings/recordingEntities';
+import { requireDocument } from '~/functions/src/common/recordingEntities';
 
 import { createTestGroup } from '../../support/createTestGroup';
 import { createTestUser } from '../../support/createTestUser';

@@ -3,11 +3,8 @@ import { range } from 'es-toolkit';
 import { LIMITS } from '~/api/model/limits';
 import { createDocument, saveVersion } from '~/api/service/versionWrites';
 import { FakeObjectStorage } from '~/dev/functions/clients/FakeObjectStorage';
+import { getDocumentReference, requireDocument } from '~/functions/src/common/recordingEntities';
 import { deleteDocumentData } from '~/functions/src/recordings/deleteDocument';
-import {
-  getDocumentReference,
-  requireDocument,
-} from '~/functions/src/recordings/recordingEntities';
 import { copyVersion } from '~/functions/src/versions/copyVersion';
 
 import { createTestGroup } from '../../support/createTestGroup';

@@ -6,7 +6,7 @@ import { createRecordingData } from '~/dev/seed/writeRecording';
 import {
   getDocumentReference,
   getRecordingReference,
-} from '~/functions/src/recordings/recordingEntities';
+} from '~/functions/src/common/recordingEntities';
 import { getPassagesCollection } from '~/functions/src/search/passages';
 import { paginateSegments } from '~/functions/src/transcripts/paginateSegments';
 import { createSpeakers } from '~/functions/src/transcripts/speakers';
