@@ -1,11 +1,9 @@
-import { getFunctions } from 'firebase-admin/functions';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched, type TaskQueueOptions } from 'firebase-functions/tasks';
 
 import { ASK_REQUEST_TIMEOUT_MS, askQuestionCallable } from '~/api/model/ask';
-import { FUNCTIONS_REGION } from '~/api/model/callable';
-import { type DocumentKey, documentKeySchema } from '~/api/model/document';
+import { documentKeySchema } from '~/api/model/document';
 import { searchDocumentsCallable } from '~/api/model/search';
 
 import type { ServiceClients } from '../clients/types';
@@ -17,6 +15,7 @@ import { indexDocument } from './indexDocument';
 import { getIndexRevision } from './indexRevision';
 import { resumePendingIndexes } from './resumePendingIndexes';
 import { searchDocuments } from './searchDocuments';
+import { startIndexing } from './startIndexing';
 
 /** `resumePendingIndexes` continues after the last attempt. */
 const INDEX_QUEUE_OPTIONS: TaskQueueOptions = {
@@ -25,12 +24,6 @@ const INDEX_QUEUE_OPTIONS: TaskQueueOptions = {
   retryConfig: { maxAttempts: 3, minBackoffSeconds: 10 },
   rateLimits: { maxConcurrentDispatches: 6 },
 };
-
-async function enqueueIndexTask(documentKey: DocumentKey): Promise<void> {
-  await getFunctions()
-    .taskQueue(`locations/${FUNCTIONS_REGION}/functions/indexDocument`)
-    .enqueue(documentKey, { dispatchDeadlineSeconds: TASK_TIMEOUT_SEC });
-}
 
 export function createSearchFunctions(clients: ServiceClients): FunctionExports {
   return {
@@ -45,7 +38,7 @@ export function createSearchFunctions(clients: ServiceClients): FunctionExports 
       { document: 'groups/{groupId}/documents/{documentId}', retry: true },
       async ({ data, params }) => {
         if (data?.after.exists && getIndexRevision(data.before) !== getIndexRevision(data.after)) {
-          await enqueueIndexTask(params);
+          await startIndexing(params);
         }
       }
     ),

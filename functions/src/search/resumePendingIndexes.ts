@@ -28,6 +28,7 @@ export async function resumePendingIndexes(clients: IndexClients): Promise<void>
       groupId: record.ref.parent.parent?.id,
     });
     try {
+      await record.ref.update({ pendingSince: new Date() });
       await indexDocument(documentKey, clients);
     } catch (error) {
       logger.warn(`Indexing of documentId=${documentKey.documentId} failed`, error);

@@ -22,8 +22,9 @@ const SORT_KEY_LENGTH = 15;
 /**
  * The keyword index of one document, in `passages`. Its sets are maps, because Firestore allows one
  * `array-contains` filter a query, but merges many equality filters without a composite index.
+ * The stored record has `pendingSince` from a change of the document until its indexing is complete.
  */
-export interface TokenRecord {
+interface TokenRecord {
   documentId: string;
   projectId: string | null;
   tagIds: Record<string, true>;
@@ -53,7 +54,7 @@ export function getTokenRecordReference({
   groupId,
   id,
   createdAt,
-}: GroupDocument): DocumentReference {
+}: Pick<GroupDocument, 'groupId' | 'id' | 'createdAt'>): DocumentReference {
   return getPassagesCollection(groupId).doc(`${getSortKey(createdAt.getTime())}-${id}`);
 }
 

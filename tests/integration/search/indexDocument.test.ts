@@ -1,9 +1,11 @@
 import { subHours } from 'date-fns';
 import { range } from 'es-toolkit';
+import { TaskQueue } from 'firebase-admin/functions';
 
 import { getTombstoneReference, requireDocument } from '~/functions/src/common/recordingEntities';
 import { indexDocument } from '~/functions/src/search/indexDocument';
 import { resumePendingIndexes } from '~/functions/src/search/resumePendingIndexes';
+import { startIndexing } from '~/functions/src/search/startIndexing';
 import { getTokenRecordReference } from '~/functions/src/search/tokenRecords';
 
 import { selectDatabaseWithoutTriggers } from '../../support/search/selectDatabaseWithoutTriggers';
@@ -47,6 +49,15 @@ function runDuringEmbedding(operation) {
   clients.embedTexts.mockImplementationOnce(async (texts) => {
     await operation();
     return createClients().embedTexts(texts);
+  });
+}
+
+async function backdatePendingSince({ groupId, documentId }, hourCount) {
+  const tokenRecord = await getTokenRecordReference(
+    await requireDocument(groupId, documentId)
+  ).get();
+  await tokenRecord.ref.update({
+    pendingSince: subHours(tokenRecord.get('pendingSince').toDate(), hourCount),
   });
 }
 
@@ -162,15 +173,6 @@ describe('a version saved during an embedding outage', () => {
     return savedKey;
   }
 
-  async function backdateFailure({ groupId, documentId }, hourCount) {
-    const tokenRecord = await getTokenRecordReference(
-      await requireDocument(groupId, documentId)
-    ).get();
-    await tokenRecord.ref.update({
-      pendingSince: subHours(tokenRecord.get('pendingSince').toDate(), hourCount),
-    });
-  }
-
   beforeEach(async () => {
     documentKey = await saveDuringOutage();
   });
@@ -184,7 +186,7 @@ describe('a version saved during an embedding outage', () => {
   });
 
   it('is embedded by resumePendingIndexes', async () => {
-    await backdateFailure(documentKey, 1);
+    await backdatePendingSince(documentKey, 1);
 
     await resumePendingIndexes(clients);
 
@@ -192,12 +194,58 @@ describe('a version saved during an embedding outage', () => {
   });
 
   it('is embedded although an earlier pending document fails again', async () => {
-    await backdateFailure(await saveDuringOutage(), 2);
-    await backdateFailure(documentKey, 1);
+    await backdatePendingSince(await saveDuringOutage(), 2);
+    await backdatePendingSince(documentKey, 1);
     clients.embedTexts.mockRejectedValueOnce(new Error('Status 500'));
 
     await resumePendingIndexes(clients);
 
     expect(await listPassageTexts(documentKey)).toEqual(['Meet in Busan.']);
+  });
+});
+
+describe('an indexing task that never commits', () => {
+  beforeEach(() => {
+    jest.spyOn(TaskQueue.prototype, 'enqueue').mockResolvedValue();
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('is replaced by resumePendingIndexes for a new document', async () => {
+    const documentKey = await writeSearchDocument(member.groupId, { body: 'Meet in Seoul.' });
+    await startIndexing(documentKey);
+    await backdatePendingSince(documentKey, 1);
+
+    await resumePendingIndexes(clients);
+
+    expect(await searchIds(member, 'seoul')).toEqual([documentKey.documentId]);
+  });
+
+  it('is replaced by resumePendingIndexes for a new version', async () => {
+    const documentKey = await addDocument(member, { body: 'Meet in Seoul.' });
+    await saveVersion(documentKey, { body: 'Meet in Busan.' });
+    await startIndexing(documentKey);
+    await backdatePendingSince(documentKey, 1);
+
+    await resumePendingIndexes(clients);
+
+    expect(await listPassageTexts(documentKey)).toEqual(['Meet in Busan.']);
+  });
+
+  it('keeps the existing tokens searchable', async () => {
+    const documentKey = await addDocument(member, { body: 'Meet in Seoul.' });
+
+    await startIndexing(documentKey);
+
+    expect(await searchIds(member, 'seoul')).toEqual([documentKey.documentId]);
+  });
+
+  it('leaves no record of a deleted document', async () => {
+    const documentKey = await addDocument(member, { body: 'Meet in Seoul.' });
+    await deleteDocument(documentKey);
+
+    await startIndexing(documentKey);
+
+    expect(await listIndexRecords(documentKey)).toEqual([]);
   });
 });
