@@ -11,6 +11,8 @@ import type { StageContext } from './types';
 /** A larger translation is runaway model output, and could push a page past Firestore's limit. */
 const MAX_TRANSLATION_SIZE_RATIO = 5;
 const TRANSLATION_MARGIN_BYTES = 200;
+/** A last page with fewer segments can consist of fillers, which have no translation. */
+const MIN_TRANSLATABLE_SEGMENT_COUNT = 10;
 
 /** Returns `null` when the recording needs no translation. */
 export function getTargetLanguage({ language, translateTo }: Recording): ContentLanguage | null {
@@ -31,6 +33,11 @@ export function validateTranslation(
 
 function listUntranslatedTexts(segments: TranscriptSegment[]): string[] {
   return segments.filter(({ translation }) => translation === null).map(({ text }) => text);
+}
+
+function isTranslationMissing(segments: TranscriptSegment[], pageIndex: number): boolean {
+  const isShortLaterPage = pageIndex > 0 && segments.length < MIN_TRANSLATABLE_SEGMENT_COUNT;
+  return !isShortLaterPage && segments.every(({ translation }) => translation === null);
 }
 
 /** Returns each translation by its source text, so none can be applied to different text. */
@@ -78,7 +85,7 @@ export async function runTranslateStage(context: StageContext): Promise<void> {
     const hasNewText = listUntranslatedTexts(segments).some((text) => !translationByText.has(text));
     if (hasNewText) {
       createJob(job, { stage: 'translate', pageIndex }, transaction);
-    } else if (segments.every(({ translation }) => translation === null)) {
+    } else if (isTranslationMissing(segments, pageIndex)) {
       throw new Error(`No segment of path=${path} was translated`);
     } else if (page.firstSegmentIndex + segments.length === segmentCount) {
       completeProcessing(job, transaction);

@@ -7,8 +7,6 @@ import { adminFirestore } from '../../support/admin';
 import { createSpeech } from '../../support/modelOutput';
 import { createTeam, enqueueRecording, type Harness, type Team } from './support';
 
-jest.mock('firebase-functions/logger');
-
 const TWO_PAGES_OF_TEXT = range(201).map((index) => `발언 ${index}`);
 
 let team: Team;
@@ -82,6 +80,28 @@ it.each([
 
   expect((await harness.getRecording()).error).toBe('translation-failed');
   expect(await listTranslations(harness)).toEqual([null, null, null]);
+});
+
+it('completes when the only segment of the last page has no translation', async () => {
+  const harness = await enqueueSpeech(TWO_PAGES_OF_TEXT);
+  harness.translateTexts
+    .mockResolvedValueOnce(Array(200).fill('translated'))
+    .mockResolvedValueOnce([null]);
+
+  await harness.queue.deliverAllJobs();
+
+  expect((await harness.getRecording()).state).toBe('done');
+});
+
+it('fails when no segment of a full later page has a translation', async () => {
+  const harness = await enqueueSpeech(range(400).map((index) => `발언 ${index}`));
+  harness.translateTexts
+    .mockResolvedValueOnce(Array(200).fill('translated'))
+    .mockResolvedValueOnce(Array(200).fill(null));
+
+  await harness.queue.deliverAllJobs();
+
+  expect((await harness.getRecording()).error).toBe('translation-failed');
 });
 
 it('keeps and translates a correction that is made during the request', async () => {
