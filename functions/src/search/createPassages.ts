@@ -4,10 +4,11 @@ import type { GroupDocument } from '~/api/model/document';
 import type { TranscriptSegment } from '~/api/model/transcript';
 import { getPlainLines } from '~/lib/markdown/getPlainLines';
 
+import { chunkBySize } from '../common/chunkBySize';
 import { hashText } from '../common/hashText';
 import { truncateText } from '../common/truncateText';
 import type { Passage, PassageLine, VectorField } from './passages';
-import { packByByteCount, splitText } from './splitText';
+import { splitText } from './splitText';
 
 // UTF-8 bytes approximate tokens across scripts. With its title and heading, every text stays
 // below the 512 tokens that embedding servers accept by default.
@@ -55,7 +56,7 @@ function packLines(lines: PassageLine[]): PassageLine[][] {
   const shortLines = lines.flatMap((line) =>
     splitText(line.text, MAX_PASSAGE_BYTES).map((text) => ({ ...line, text }))
   );
-  return packByByteCount(shortLines, ({ text }) => `${text}\n`, MAX_PASSAGE_BYTES);
+  return chunkBySize(shortLines, ({ text }) => Buffer.byteLength(`${text}\n`), MAX_PASSAGE_BYTES);
 }
 
 function getBodySections(body: string): Section[] {
