@@ -27,7 +27,7 @@ const replySchema = z
   .refine(({ text, segments }) => text === '' || segments.length > 0, { path: ['segments'] });
 
 /** A segment that is too short for diarization has no `speaker`, and takes the previous one. */
-function toSpeechSegments(segments: z.infer<typeof segmentSchema>[]): SpeechSegment[] {
+function createSpeechSegments(segments: z.infer<typeof segmentSchema>[]): SpeechSegment[] {
   let speakerLabel = DEFAULT_SPEAKER_LABEL;
   return segments.map(({ start, end, text, speaker }) => {
     speakerLabel = speaker ?? speakerLabel;
@@ -65,6 +65,6 @@ export class FunAsrTranscriber implements Transcriber {
       replySchema,
       signal,
     });
-    return toSpeechSegments(reply.segments.filter(({ text }) => text !== ''));
+    return createSpeechSegments(reply.segments.filter(({ text }) => text !== ''));
   }
 }

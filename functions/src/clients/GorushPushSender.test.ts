@@ -10,7 +10,7 @@ import {
 import { readPushServerConfig } from './config';
 import { GorushPushSender } from './GorushPushSender';
 
-jest.mock('firebase-functions/logger', () => ({ warn: jest.fn() }));
+jest.mock('firebase-functions/logger');
 
 const TARGET = { subjectType: 'task', groupId: 'group-1', subjectId: 'task-1' };
 

@@ -1,5 +1,5 @@
 import { chunk, uniq } from 'es-toolkit';
-import { warn } from 'firebase-functions/logger';
+import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import { ANDROID_CHANNEL_ID } from '~/api/model/device';
@@ -49,7 +49,7 @@ export class GorushPushSender implements PushSender {
     const { logs } = await postToServer(this.config, {
       path: '/api/push',
       payload: {
-        notifications: messages.map((message, index) => this.toNotification(message, index)),
+        notifications: messages.map((message, index) => this.createNotification(message, index)),
       },
       replySchema,
       signal: AbortSignal.timeout(this.timeoutMs),
@@ -61,7 +61,7 @@ export class GorushPushSender implements PushSender {
       .filter(({ error }) => INVALID_TOKEN_ERRORS.some((errorText) => error.includes(errorText)))
       .flatMap((failure) => messages[Number(failure.notif_id)]?.token ?? []);
     if (failures.length > invalidTokens.length) {
-      warn('Gorush did not deliver every push; its error log has the reasons', {
+      logger.warn('Gorush did not deliver every push; its error log has the reasons', {
         failureCount: failures.length - invalidTokens.length,
         messageCount: messages.length,
       });
@@ -69,7 +69,7 @@ export class GorushPushSender implements PushSender {
     return invalidTokens;
   }
 
-  private toNotification(
+  private createNotification(
     { token, platform, title, body, target }: PushMessage,
     index: number
   ): object {

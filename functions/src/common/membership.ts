@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import { AppError } from '~/api/model/errors';
@@ -45,6 +46,10 @@ export function assertOwnerOrAdmin(member: Member, ownerId: string): void {
       `userId=${member.userId} is neither ownerId=${ownerId} nor an admin`
     );
   }
+}
+
+export function findLongestStandingAdmin(members: Member[]): Member | undefined {
+  return sortBy(members, ['joinedAt']).find(({ role }) => role === 'admin');
 }
 
 export function listMembers(groupId: string, transaction?: Transaction): Promise<Member[]> {

@@ -15,13 +15,12 @@ export function getInviteCodePath(inviteCode: string): string {
 }
 
 /** Gives the group a new code. A collision fails the transaction and takes no other group's code. */
-export function issueInviteCode(transaction: Transaction, groupId: string): string {
+export function issueInviteCode(transaction: Transaction, groupId: string): void {
   const inviteCode = Array.from({ length: INVITE_CODE_LENGTH }, () =>
     INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length))
   ).join('');
   transaction.create(getFirestore().doc(getInviteCodePath(inviteCode)), { groupId });
   transaction.set(getFirestore().doc(getInvitePath(groupId)), { inviteCode });
-  return inviteCode;
 }
 
 /** Invalidates the group's code. Reads before it writes. */

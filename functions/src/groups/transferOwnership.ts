@@ -5,7 +5,7 @@ import { type Task, taskSchema } from '~/api/model/task';
 
 import { runBatchTransactions } from '../common/bulkWrites';
 import { parseSnapshot } from '../common/entities';
-import { listMembers } from '../common/membership';
+import { findLongestStandingAdmin, listMembers } from '../common/membership';
 import { getUnassignedTaskOwnerId } from '../tasks/getUnassignedTaskOwnerId';
 
 const EMPTY_ASSIGNMENT = {
@@ -42,10 +42,10 @@ export function transferStudyUnits(groupId: string, userId: string): Promise<voi
     .collection(getCollectionPath(groupId, 'studyUnits'))
     .where('createdBy', '==', userId);
   return runBatchTransactions(units, async (snapshots, transaction) => {
-    const adminId = getUnassignedTaskOwnerId(null, await listMembers(groupId, transaction));
+    const admin = findLongestStandingAdmin(await listMembers(groupId, transaction));
     for (const { ref } of snapshots) {
-      if (adminId) {
-        transaction.update(ref, { createdBy: adminId });
+      if (admin) {
+        transaction.update(ref, { createdBy: admin.userId });
       } else {
         transaction.delete(ref);
       }

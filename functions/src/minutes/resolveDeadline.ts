@@ -4,7 +4,7 @@ import type { DeadlineParts } from './deadlines/deadlineParts';
 import { getCandidateTimes } from './deadlines/getCandidateTimes';
 import { parseDeadlinePhrase } from './deadlines/parseDeadlinePhrase';
 import { resolveDay } from './deadlines/resolveDay';
-import { toCalendarDay, toInstant } from './deadlines/zonedTime';
+import { getCalendarDay, getInstant } from './deadlines/zonedTime';
 
 export interface DeadlineContext {
   meetingStartedAt: Date;
@@ -31,7 +31,7 @@ export function resolveDeadline(
   { meetingStartedAt, timeZone }: DeadlineContext
 ): Date | null {
   const parts = parseDeadlinePhrase(phrase);
-  const meetingDay = toCalendarDay(meetingStartedAt, timeZone);
+  const meetingDay = getCalendarDay(meetingStartedAt, timeZone);
   if (!parts || !isValid(meetingDay)) {
     return null;
   }
@@ -44,6 +44,6 @@ export function resolveDeadline(
     return null;
   }
 
-  const candidates = getCandidateTimes(parts).map((time) => toInstant(dueDay, time, timeZone));
+  const candidates = getCandidateTimes(parts).map((time) => getInstant(dueDay, time, timeZone));
   return candidates.find((candidate) => candidate > meetingStartedAt) ?? null;
 }

@@ -69,7 +69,7 @@ async function clearTaskSources(groupId: string, documentId: string): Promise<vo
   });
 }
 
-/** Deletes what belongs or refers to a document that is already deleted. */
+/** Deletes what belongs or refers to a document, but not the document itself. */
 export async function deleteDependentData(
   groupId: string,
   documentId: string,

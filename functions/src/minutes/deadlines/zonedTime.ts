@@ -6,7 +6,7 @@ import type { TimeOfDay } from './getCandidateTimes';
 // `TZDate` is not used: near an offset change, its result depends on the process's time zone.
 
 /** Returns a `Date` whose local year, month and day are those of `instant` in `timeZone`. */
-export function toCalendarDay(instant: Date, timeZone: string): Date {
+export function getCalendarDay(instant: Date, timeZone: string): Date {
   const wallClock = addMinutes(instant, tzOffset(timeZone, instant));
   return new Date(wallClock.getUTCFullYear(), wallClock.getUTCMonth(), wallClock.getUTCDate());
 }
@@ -15,7 +15,7 @@ export function toCalendarDay(instant: Date, timeZone: string): Date {
  * Returns the instant at which clocks in `timeZone` show `hour` and `minute` on `day`. At an offset
  * change, a repeated time is its first occurrence, and a skipped time moves forward.
  */
-export function toInstant(day: Date, { hour, minute }: TimeOfDay, timeZone: string): Date {
+export function getInstant(day: Date, { hour, minute }: TimeOfDay, timeZone: string): Date {
   const wallClockMs = Date.UTC(day.getFullYear(), day.getMonth(), day.getDate(), hour, minute);
   const offsetBefore = tzOffset(timeZone, addHours(wallClockMs, -24));
   const offsetAfter = tzOffset(timeZone, addHours(wallClockMs, 24));
