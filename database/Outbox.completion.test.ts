@@ -1,12 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { z } from 'zod';
 
 import { waitUntil } from '~/tests/support/waitUntil';
 import { createStorageServices } from '~/tests/unit/createStorageServices';
-
-import { openStorage } from './migrations';
-import { Outbox } from './Outbox';
+import { launchOutbox } from '~/tests/unit/launchOutbox';
 
 const unsubscribe = jest.fn();
 const mutation = {
@@ -20,17 +16,6 @@ const mutation = {
 let services;
 let outbox;
 
-async function launchOutbox() {
-  outbox = new Outbox({
-    storage: await openStorage('account.a', services),
-    mutations: [mutation],
-    generateId: randomUUID,
-    isOnline: () => true,
-    reportError: services.reportError,
-  });
-  await outbox.loadEntries();
-}
-
 async function flushAndListSentTexts() {
   await outbox.flushEntries();
   return mutation.sendMutation.mock.calls.map(([, text]) => text);
@@ -39,7 +24,7 @@ async function flushAndListSentTexts() {
 beforeEach(async () => {
   jest.clearAllMocks();
   services = createStorageServices();
-  await launchOutbox();
+  outbox = await launchOutbox(services, { mutations: [mutation] });
   await outbox.enqueueMutation(mutation, 'first');
   await outbox.flushEntries();
 });
@@ -71,7 +56,7 @@ it('unsubscribes when sending stops', () => {
 
 it('sends an incomplete entry again after a restart', async () => {
   outbox.stopSending();
-  await launchOutbox();
+  outbox = await launchOutbox(services, { mutations: [mutation] });
 
   expect(await flushAndListSentTexts()).toEqual(['first', 'first']);
 });

@@ -1,11 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { z } from 'zod';
 
 import { createStorageServices } from '~/tests/unit/createStorageServices';
-
-import { openStorage } from './migrations';
-import { Outbox } from './Outbox';
+import { launchOutbox } from '~/tests/unit/launchOutbox';
 
 const DELAY_MS = 8_000;
 
@@ -20,17 +16,6 @@ let services;
 let outbox;
 let entryId;
 
-async function launchOutbox() {
-  outbox = new Outbox({
-    storage: await openStorage('account.a', services),
-    mutations: [mutation],
-    generateId: randomUUID,
-    isOnline: () => true,
-    reportError: services.reportError,
-  });
-  await outbox.loadEntries();
-}
-
 async function flushAndListSentPaths() {
   await outbox.flushEntries();
   return mutation.sendMutation.mock.calls.map(([, path]) => path);
@@ -40,7 +25,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   mutation.sendMutation.mockReset();
   services = createStorageServices();
-  await launchOutbox();
+  outbox = await launchOutbox(services, { mutations: [mutation] });
   entryId = await outbox.enqueueDeferredMutation(mutation, 'deferred', DELAY_MS);
 });
 
@@ -73,7 +58,7 @@ it('does not delay an entry with another ordering key', async () => {
 
 it('sends a deferred entry at once after a restart', async () => {
   outbox.stopSending();
-  await launchOutbox();
+  outbox = await launchOutbox(services, { mutations: [mutation] });
 
   expect(await flushAndListSentPaths()).toEqual(['deferred']);
 });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import fc from 'fast-check';
@@ -6,9 +5,7 @@ import { z } from 'zod';
 
 import { AppError } from '~/api/model/errors';
 import { createStorageServices } from '~/tests/unit/createStorageServices';
-
-import { openStorage } from './migrations';
-import { Outbox } from './Outbox';
+import { launchOutbox } from '~/tests/unit/launchOutbox';
 
 /** A phone and a server. A request stays in flight until a step delivers or drops it. */
 class Simulation {
@@ -31,13 +28,10 @@ class Simulation {
   async restartApp() {
     this.outbox?.stopSending();
     this.request = null;
-    this.outbox = new Outbox({
-      storage: await openStorage('account.a', this.services),
+    this.outbox = await launchOutbox(this.services, {
       mutations: [this.mutation],
-      generateId: randomUUID,
       isOnline: () => this.isOnline,
     });
-    await this.outbox.loadEntries();
     this.startFlush();
   }
 

@@ -1,12 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { z } from 'zod';
 
 import { AppError } from '~/api/model/errors';
 import { createStorageServices } from '~/tests/unit/createStorageServices';
-
-import { openStorage } from './migrations';
-import { Outbox } from './Outbox';
+import { launchOutbox } from '~/tests/unit/launchOutbox';
 
 const mutation = {
   name: 'saveText',
@@ -19,16 +15,8 @@ let services;
 let isOnline;
 let outbox;
 
-async function launchOutbox() {
-  const launchedOutbox = new Outbox({
-    storage: await openStorage('account.a', services),
-    mutations: [mutation],
-    generateId: randomUUID,
-    isOnline: () => isOnline,
-    reportError: services.reportError,
-  });
-  await launchedOutbox.loadEntries();
-  return launchedOutbox;
+async function restartOutbox() {
+  outbox = await launchOutbox(services, { mutations: [mutation], isOnline: () => isOnline });
 }
 
 function flushOnline() {
@@ -49,7 +37,7 @@ beforeEach(async () => {
   mutation.sendMutation.mockReset();
   services = createStorageServices();
   isOnline = false;
-  outbox = await launchOutbox();
+  await restartOutbox();
   await outbox.enqueueMutation(mutation, { path: 'a', text: 'a1' });
   await outbox.enqueueMutation(mutation, { path: 'a', text: 'a2' });
   await outbox.enqueueMutation(mutation, { path: 'b', text: 'b1' });
@@ -63,7 +51,7 @@ it('sends nothing while offline', () => {
 });
 
 it('sends stored entries in order after a restart', async () => {
-  outbox = await launchOutbox();
+  await restartOutbox();
 
   await flushOnline();
 
@@ -73,7 +61,7 @@ it('sends stored entries in order after a restart', async () => {
 it('removes a sent entry from storage', async () => {
   await flushOnline();
 
-  outbox = await launchOutbox();
+  await restartOutbox();
 
   expect(getEntries()).toEqual([]);
 });
@@ -102,7 +90,7 @@ it('rejects a mutation that is not registered', async () => {
 it('loads the other entries when one is corrupt', async () => {
   services.items.set(`account.a/outbox/${getEntries()[0].id}`, 'corrupt');
 
-  outbox = await launchOutbox();
+  await restartOutbox();
 
   expect(getEntries().map(({ payload }) => payload.text)).toEqual(['a2', 'b1']);
 });
@@ -114,7 +102,7 @@ describe('after a refusal', () => {
   });
 
   it('keeps the payload and the error across a restart', async () => {
-    outbox = await launchOutbox();
+    await restartOutbox();
 
     expect(getEntries()[0]).toMatchObject({
       payload: { text: 'a1' },

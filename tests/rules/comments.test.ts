@@ -5,20 +5,9 @@ import { LIMITS } from '~/api/model/limits';
 import { getCommentsPath, getEntityPath } from '~/api/model/paths';
 import { commentSchema } from '~/api/model/post';
 
-import {
-  describeMemberCreates,
-  describeOwnerDeletes,
-  describeOwnerUpdates,
-  describeReads,
-} from './support/accessSuites';
+import { describeOwnedCollection } from './support/accessSuites';
 import { CollectionFixture } from './support/CollectionFixture';
-import {
-  GROUP_ID,
-  MEMBER_ROLES,
-  seedEntity,
-  setUpRulesEnvironment,
-  USER_IDS,
-} from './support/environment';
+import { GROUP_ID, seedEntity, setUpRulesEnvironment, USER_IDS } from './support/environment';
 import { deleteEntity } from './support/requests';
 import {
   CLIENT_TIME,
@@ -63,10 +52,7 @@ beforeAll(() =>
   seedEntity(getEntityPath(GROUP_ID, 'posts', POST_ID), { authorId: USER_IDS.otherMember })
 );
 
-describeReads(comments, MEMBER_ROLES);
-describeMemberCreates(comments);
-describeOwnerUpdates(comments, EDIT);
-describeOwnerDeletes(comments);
+describeOwnedCollection(comments, EDIT);
 testSchemaConformance(commentSchema, () => comments.createEntity('owner'));
 
 describeValidation('create', (fields) => comments.createEntity('owner', fields), {

@@ -4,20 +4,9 @@ import { calendarEventSchema } from '~/api/model/event';
 import { LIMITS } from '~/api/model/limits';
 import { getCollectionPath } from '~/api/model/paths';
 
-import {
-  describeMemberCreates,
-  describeOwnerDeletes,
-  describeOwnerUpdates,
-  describeReads,
-} from './support/accessSuites';
+import { describeOwnedCollection } from './support/accessSuites';
 import { CollectionFixture } from './support/CollectionFixture';
-import {
-  GROUP_ID,
-  MEMBER_ROLES,
-  OTHER_GROUP_ID,
-  setUpRulesEnvironment,
-  USER_IDS,
-} from './support/environment';
+import { GROUP_ID, OTHER_GROUP_ID, setUpRulesEnvironment, USER_IDS } from './support/environment';
 import {
   CLIENT_TIME,
   describeValidation,
@@ -59,10 +48,7 @@ const INVALID_CASES: FieldCase[] = [
   ['another member as createdBy', { createdBy: USER_IDS.otherMember }],
 ];
 
-describeReads(events, MEMBER_ROLES);
-describeMemberCreates(events);
-describeOwnerUpdates(events, { title: '임시 모임' });
-describeOwnerDeletes(events);
+describeOwnedCollection(events, { title: '임시 모임' });
 testSchemaConformance(calendarEventSchema, () => events.createEntity('owner'));
 
 describeValidation('create', (fields) => events.createEntity('owner', fields), {

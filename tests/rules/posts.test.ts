@@ -5,20 +5,9 @@ import { LIMITS } from '~/api/model/limits';
 import { getCollectionPath } from '~/api/model/paths';
 import { postKindSchema, postSchema } from '~/api/model/post';
 
-import {
-  describeMemberCreates,
-  describeOwnerDeletes,
-  describeOwnerUpdates,
-  describeReads,
-} from './support/accessSuites';
+import { describeOwnedCollection } from './support/accessSuites';
 import { CollectionFixture } from './support/CollectionFixture';
-import {
-  GROUP_ID,
-  MEMBER_ROLES,
-  OTHER_GROUP_ID,
-  setUpRulesEnvironment,
-  USER_IDS,
-} from './support/environment';
+import { GROUP_ID, OTHER_GROUP_ID, setUpRulesEnvironment, USER_IDS } from './support/environment';
 import { updateEntity } from './support/requests';
 import {
   CLIENT_TIME,
@@ -66,10 +55,7 @@ const INVALID_CASES: FieldCase[] = [
   ['the server-only commentCount', { commentCount: 0 }],
 ];
 
-describeReads(posts, MEMBER_ROLES);
-describeMemberCreates(posts);
-describeOwnerUpdates(posts, EDIT);
-describeOwnerDeletes(posts);
+describeOwnedCollection(posts, EDIT);
 testSchemaConformance(postSchema, () => posts.createEntity('owner'));
 
 describeValidation('create', (fields) => posts.createEntity('owner', fields), {

@@ -7,16 +7,10 @@ import { LIMITS } from '~/api/model/limits';
 import { getCollectionPath } from '~/api/model/paths';
 import { studyUnitSchema } from '~/api/model/study';
 
-import {
-  describeMemberCreates,
-  describeOwnerDeletes,
-  describeOwnerUpdates,
-  describeReads,
-} from './support/accessSuites';
+import { describeOwnedCollection } from './support/accessSuites';
 import { CollectionFixture } from './support/CollectionFixture';
 import {
   GROUP_ID,
-  MEMBER_ROLES,
   OTHER_GROUP_ID,
   seedGroup,
   seedMember,
@@ -58,10 +52,7 @@ const INVALID_CASES: FieldCase[] = [
   ['another member as createdBy', { createdBy: USER_IDS.otherMember }],
 ];
 
-describeReads(units, MEMBER_ROLES);
-describeMemberCreates(units);
-describeOwnerUpdates(units, { title: '2장 정렬' });
-describeOwnerDeletes(units);
+describeOwnedCollection(units, { title: '2장 정렬' });
 testSchemaConformance(studyUnitSchema, () => units.createEntity('owner'));
 
 describeValidation('create', (fields) => units.createEntity('owner', fields), {

@@ -5,20 +5,9 @@ import { LIMITS } from '~/api/model/limits';
 import { getCollectionPath } from '~/api/model/paths';
 import { taskSchema } from '~/api/model/task';
 
-import {
-  describeMemberCreates,
-  describeOwnerDeletes,
-  describeOwnerUpdates,
-  describeReads,
-} from './support/accessSuites';
+import { describeOwnedCollection } from './support/accessSuites';
 import { CollectionFixture } from './support/CollectionFixture';
-import {
-  GROUP_ID,
-  MEMBER_ROLES,
-  OTHER_GROUP_ID,
-  setUpRulesEnvironment,
-  USER_IDS,
-} from './support/environment';
+import { GROUP_ID, OTHER_GROUP_ID, setUpRulesEnvironment, USER_IDS } from './support/environment';
 import { updateEntity } from './support/requests';
 import {
   CLIENT_TIME,
@@ -76,10 +65,7 @@ const INVALID_CASES: FieldCase[] = [
   ]),
 ];
 
-describeReads(tasks, MEMBER_ROLES);
-describeMemberCreates(tasks);
-describeOwnerUpdates(tasks, { done: true });
-describeOwnerDeletes(tasks);
+describeOwnedCollection(tasks, { done: true });
 testSchemaConformance(taskSchema, () => tasks.createEntity('owner'));
 
 describeValidation('create', (fields) => tasks.createEntity('owner', fields), {

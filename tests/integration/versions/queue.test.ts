@@ -5,8 +5,6 @@ import {
   VERSION_MUTATIONS,
 } from '~/api/service/versions';
 import { saveVersion } from '~/api/service/versionWrites';
-import { openStorage } from '~/database/migrations';
-import { Outbox } from '~/database/Outbox';
 import { requireDocument } from '~/functions/src/common/recordingEntities';
 
 import { createTestGroup } from '../../support/createTestGroup';
@@ -16,6 +14,7 @@ import { createNoteSave, NOTE_SUMMARY } from '../../support/noteFixtures';
 import { waitUntil } from '../../support/waitUntil';
 import { writeNote } from '../../support/writeNote';
 import { createStorageServices } from '../../unit/createStorageServices';
+import { launchOutbox } from '../../unit/launchOutbox';
 import { listSummaries } from './support';
 
 let user;
@@ -61,13 +60,10 @@ beforeAll(async () => {
 beforeEach(async () => {
   documentKey = await writeNote(groupId, otherMember.userId);
   isOnline = false;
-  outbox = new Outbox({
-    storage: await openStorage('account.a', createStorageServices()),
+  outbox = await launchOutbox(createStorageServices({ reportError: console.error }), {
     backend: user.backend,
     mutations: VERSION_MUTATIONS,
-    generateId: () => generateTestId('mutation'),
     isOnline: () => isOnline,
-    reportError: console.error,
   });
 });
 

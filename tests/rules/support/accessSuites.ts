@@ -86,3 +86,11 @@ export function describeOwnerDeletes(fixture: CollectionFixture): void {
     await assertFails(deleteEntity('removedMember', path));
   });
 }
+
+/** Defines the tests of a collection that members read and create, and only an owner changes. */
+export function describeOwnedCollection(fixture: CollectionFixture, changes: DocumentData): void {
+  describeReads(fixture, MEMBER_ROLES);
+  describeMemberCreates(fixture);
+  describeOwnerUpdates(fixture, changes);
+  describeOwnerDeletes(fixture);
+}
