@@ -3,7 +3,7 @@ import { createServer, type IncomingHttpHeaders, type RequestListener } from 'no
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 
-export interface LoopbackRequest {
+interface LoopbackRequest {
   method: string;
   url: URL;
   headers: IncomingHttpHeaders;
@@ -11,14 +11,14 @@ export interface LoopbackRequest {
 }
 
 /** Has status 200 by default. `json` takes precedence over `body`. */
-export interface LoopbackReply {
+interface LoopbackReply {
   status?: number;
   headers?: Record<string, string>;
   json?: unknown;
   body?: string | Uint8Array;
 }
 
-export interface LoopbackServer {
+interface LoopbackServer {
   origin: string;
   /** Every request so far, oldest first. */
   requests: LoopbackRequest[];

@@ -138,7 +138,13 @@ describe('comment mutations', () => {
 });
 
 describe('commentCount', () => {
-  it('follows the creation and the deletion of a comment', async () => {
+  it('follows the creation of a comment', async () => {
+    await sendComment();
+
+    expect(await waitForCommentCount(1)).toBe(true);
+  });
+
+  it('follows the deletion of a comment', async () => {
     const comment = await sendComment();
     await waitForCommentCount(1);
 

@@ -19,8 +19,6 @@ import { writeTask } from '../../support/writeTask';
 import { createTeam, listGroupFields, readGroupFields } from './support';
 import { getAudioContent, storage, writeMemberContent } from './writeMemberContent';
 
-jest.mock('firebase-functions/logger');
-
 // No trigger starts a job here, so each test decides when its jobs run.
 selectDatabaseWithoutTriggers();
 

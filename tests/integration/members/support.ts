@@ -17,7 +17,6 @@ export async function createTeam() {
   });
   return { groupId, admin, member, newestMember };
 }
-export type Team = Awaited<ReturnType<typeof createTeam>>;
 
 /** Returns `undefined` when no document exists at the path. */
 export async function readGroupFields(groupId: string, ...pathSegments: string[]) {

@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns';
 import { mapKeys } from 'es-toolkit';
 
 import { FakeObjectStorage } from '~/dev/functions/clients/FakeObjectStorage';
@@ -7,6 +6,7 @@ import { registerDevice } from '~/functions/src/notifications/devices';
 import { getUploadKey, putProcessedAudio } from '~/functions/src/recordings/audioObjects';
 
 import { adminFirestore } from '../../support/admin';
+import { createPollFields, createPostFields } from '../../support/boardFixtures';
 import { createNotificationFields } from '../../support/createNotificationFields';
 import { generateTestId } from '../../support/generateTestId';
 import { createMeetingData } from '../../support/meetingData';
@@ -73,16 +73,7 @@ function createPostData(
 ) {
   const comment = { postId, body: 'Agreed', createdAt: PAST_DATE };
   return {
-    [`posts/${postId}`]: {
-      groupId,
-      authorId,
-      kind: 'idea',
-      title: 'Referral codes',
-      body: '',
-      pinned: false,
-      createdAt: PAST_DATE,
-      commentCount: 2,
-    },
+    [`posts/${postId}`]: createPostFields({ groupId, authorId, commentCount: 2 }),
     [`posts/${postId}/comments/own`]: { ...comment, authorId: userId },
     [`posts/${postId}/comments/other`]: { ...comment, authorId: otherId },
   };
@@ -90,17 +81,7 @@ function createPostData(
 
 function createPollData({ groupId, userId, otherId }: ContentOwners, pollId: string, fields = {}) {
   return {
-    [`polls/${pollId}`]: {
-      groupId,
-      question: 'Where?',
-      options: ['Office', 'Park'],
-      multi: false,
-      closesAt: addDays(new Date(), 1),
-      closed: false,
-      createdBy: otherId,
-      createdAt: PAST_DATE,
-      ...fields,
-    },
+    [`polls/${pollId}`]: createPollFields({ groupId, createdBy: otherId, ...fields }),
     [`polls/${pollId}/votes/${userId}`]: { pollId, userId, optionIndexes: [1] },
     [`polls/${pollId}/votes/${otherId}`]: { pollId, userId: otherId, optionIndexes: [0] },
   };

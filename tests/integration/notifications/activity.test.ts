@@ -70,10 +70,15 @@ describe("Emma's recording", () => {
     expect(team.countPushes()).toEqual([1, 1, 1]);
   });
 
-  it('has its generated title in the record and not in the push', async () => {
+  it('has its generated title in the record', async () => {
     await updateRecording({ state: 'done' });
 
     expect(await listRecords(team.emma)).toMatchObject([{ subjectTitle: 'Layoff plan' }]);
+  });
+
+  it('has no generated title in the push', async () => {
+    await updateRecording({ state: 'done' });
+
     expect(team.getPushes(team.emma)).toMatchObject([
       { title: 'Launch team', body: 'The minutes are ready' },
     ]);

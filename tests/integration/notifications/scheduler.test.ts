@@ -21,8 +21,6 @@ import { countDocumentReads } from '../../support/search/countDocumentReads';
 import { selectDatabaseWithoutTriggers } from '../../support/search/selectDatabaseWithoutTriggers';
 import { createEventFields, createTaskFields, createTeam, writeChange } from './support';
 
-jest.mock('firebase-functions/logger');
-
 selectDatabaseWithoutTriggers();
 
 let team;
@@ -233,13 +231,20 @@ describe("the start of Emma's event", () => {
     expect(team.countPushes()).toEqual([1, 1, 1]);
   });
 
-  it('is sent only at the new time when it is moved', async () => {
+  it('is not sent at the old time when it is moved', async () => {
     await writeEvent(addHours(START_AT, 1));
 
     await runScheduler(SEND_AT);
+
     expect(team.countPushes()).toEqual([0, 0, 0]);
+  });
+
+  it('is sent at the new time when it is moved', async () => {
+    await writeEvent(addHours(START_AT, 1));
+    await runScheduler(SEND_AT);
 
     await runScheduler(addHours(SEND_AT, 1));
+
     expect(team.countPushes()).toEqual([1, 1, 1]);
   });
 

@@ -15,8 +15,6 @@ import { exhaustRateLimit } from '../../support/exhaustRateLimit';
 import { createSilentAdts } from '../../support/silentAudio';
 import { createTeam, enqueueRecording, processRecording, type Team } from './support';
 
-jest.mock('firebase-functions/logger');
-
 const RECORDING_ID = 'uploading-recording';
 
 let team: Team;

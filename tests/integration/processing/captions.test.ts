@@ -7,8 +7,6 @@ import { createSpeech } from '../../support/modelOutput';
 import { createSilentAdts } from '../../support/silentAudio';
 import { createHarness, createTeam, type Harness, type Team } from './support';
 
-jest.mock('firebase-functions/logger');
-
 const CHUNK = {
   audioBase64: createSilentAdts(10_000).toString('base64'),
   language: 'ko',

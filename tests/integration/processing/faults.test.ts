@@ -18,8 +18,6 @@ import {
   type Team,
 } from './support';
 
-jest.mock('firebase-functions/logger');
-
 let team: Team;
 
 beforeAll(async () => {

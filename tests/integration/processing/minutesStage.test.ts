@@ -120,10 +120,15 @@ it('keeps the title that the user gave', async () => {
   expect((await harness.getDocument()).title).toBe('1월 정기 회의');
 });
 
-it('writes in the interface language when the spoken language is detected', async () => {
+it('asks the model for the interface language when the spoken language is detected', async () => {
   const harness = await processRecording(team, { language: 'auto', interfaceLanguage: 'en' });
 
   expect(harness.generateMinutes).toHaveBeenCalledWith(expect.objectContaining({ language: 'en' }));
+});
+
+it('writes the headings in the interface language when the spoken language is detected', async () => {
+  const harness = await processRecording(team, { language: 'auto', interfaceLanguage: 'en' });
+
   expect((await harness.getDocument()).body).toMatch(/^## Summary/);
 });
 

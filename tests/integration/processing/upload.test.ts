@@ -18,8 +18,6 @@ import {
 } from '../../support/uploadRecording';
 import { createTeam, enqueueRecording, listTasks, type Team } from './support';
 
-jest.mock('firebase-functions/logger');
-
 const AUDIO = readSampleAudio('ko-minutes');
 
 let team: Team;
