@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 /** Returns the stored fields of an open task that is assigned to `ownerId`. */
 export function createTaskFields({ groupId = 'team', ownerId = 'jiwoo', ...fields } = {}) {
   return {
@@ -12,6 +14,16 @@ export function createTaskFields({ groupId = 'team', ownerId = 'jiwoo', ...field
     createdAt: new Date(0),
     ...fields,
   };
+}
+
+/** Returns fields by path. `Task 0` is the oldest. */
+export function createDoneTasks(taskCount: number) {
+  return Object.fromEntries(
+    range(taskCount).map((index) => [
+      `groups/team/tasks/done-${index}`,
+      createTaskFields({ title: `Task ${index}`, done: true, createdAt: new Date(index) }),
+    ])
+  );
 }
 
 interface EventFields extends Record<string, unknown> {

@@ -1,6 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { renderAsync, waitFor } from '@testing-library/react-native';
 
+import { AppLockGate } from '~/components/screens/appLock/AppLockGate';
 import { RecordingBarLayout } from '~/components/screens/record/RecordingBarLayout';
 import { RuntimeProvider } from '~/components/shared/RuntimeProvider';
 import { SessionContext } from '~/hooks/useSession';
@@ -17,6 +18,12 @@ export const TEST_GROUP_ID = 'team';
 export const OTHER_USER_ID = 'minsu';
 
 const openSessions = [];
+
+// A real timer can fire between two awaits of a test, outside `act`. React's scheduler needs the
+// excluded functions: it stalls in later tests if one of its callbacks stays in a fake queue.
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'performance', 'queueMicrotask', 'setImmediate'] });
+});
 
 afterEach(() => Promise.all(openSessions.splice(0).map((session) => session.closeSession())));
 
@@ -58,13 +65,14 @@ export async function renderApp({
   documents = {},
   role,
   isOnline,
+  preferences,
   services: serviceOverrides,
   children,
 } = {}) {
   setServerDocuments({ ...createBaseDocuments(role), ...documents });
   const services = { ...createTestServices({ isOnline }), ...serviceOverrides };
   const runtime = await startRuntime(services);
-  await runtime.preferencesStore.getState().updatePreferences({ language: 'en' });
+  await runtime.preferencesStore.getState().updatePreferences({ language: 'en', ...preferences });
   await waitFor(() => expect(runtime.sessionStore.getState().session).not.toBeNull(), {
     interval: 1,
   });
@@ -79,12 +87,14 @@ export async function renderApp({
   await renderAsync(
     <RuntimeProvider runtime={runtime}>
       <SessionContext value={session}>
-        <NavigationContainer ref={navigation} initialState={{ routes }}>
-          <RecordingBarLayout>
-            <AppStack />
-          </RecordingBarLayout>
-          {children}
-        </NavigationContainer>
+        <AppLockGate>
+          <NavigationContainer ref={navigation} initialState={{ routes }}>
+            <RecordingBarLayout>
+              <AppStack />
+            </RecordingBarLayout>
+            {children}
+          </NavigationContainer>
+        </AppLockGate>
       </SessionContext>
     </RuntimeProvider>
   );

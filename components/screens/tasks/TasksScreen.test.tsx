@@ -4,7 +4,7 @@ import { deleteDoc, setDoc } from 'firebase/firestore';
 
 import { assignTaskCallable } from '~/api/model/task';
 import { createMeetingData, MEETING_TITLE } from '~/tests/support/meetingData';
-import { createEventFields, createTaskFields } from '~/tests/support/taskFixtures';
+import { createDoneTasks, createEventFields, createTaskFields } from '~/tests/support/taskFixtures';
 import { pickDateTime } from '~/tests/unit/pickDateTime';
 import { pressControl } from '~/tests/unit/pressControl';
 import {
@@ -72,6 +72,14 @@ describe('Tasks', () => {
 
     expect(await screen.findByRole('heading', { name: 'Done' })).toBeOnTheScreen();
     expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+
+  it('loads older done tasks at the end of the list', async () => {
+    await renderTasks({}, { documents: createDoneTasks(21) });
+
+    await fireEventAsync(await screen.findByText('Task 1'), 'endReached');
+
+    expect(await screen.findByText('Task 0')).toBeOnTheScreen();
   });
 
   it('takes an unassigned task when it is completed', async () => {
