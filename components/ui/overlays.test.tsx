@@ -163,13 +163,20 @@ describe('TextPromptSheet', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('민수');
   });
 
-  it('discards typed text only after a confirmation', async () => {
+  it('stays open when it is closed with typed text', async () => {
     const { onClose } = renderPrompt('민수');
 
     await pressButton('Close');
+
     expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('discards typed text after a confirmation', async () => {
+    const { onClose } = renderPrompt('민수');
+    await pressButton('Close');
 
     await pressButton('Discard');
+
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 });

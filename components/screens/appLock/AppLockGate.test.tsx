@@ -43,10 +43,17 @@ beforeEach(async () => {
 
 afterEach(() => runtime.sessionStore.getState().session.closeSession());
 
-it('hides the content at launch until the user passes the prompt', async () => {
+it('hides the content at launch', async () => {
+  screenLock.authenticateUser.mockResolvedValueOnce(false);
+
+  await renderGate();
+
+  expect(screen.queryByText('Private minutes')).not.toBeOnTheScreen();
+});
+
+it('shows the content when the user passes the prompt', async () => {
   screenLock.authenticateUser.mockResolvedValueOnce(false);
   await renderGate();
-  expect(screen.queryByText('Private minutes')).not.toBeOnTheScreen();
 
   await pressControl('Unlock');
 

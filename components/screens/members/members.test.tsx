@@ -69,9 +69,14 @@ describe('Members', () => {
     expect(screen.queryByText('ABCD2345')).toBeNull();
   });
 
-  it('lets a member edit only their own aliases', async () => {
+  it('offers a member no action on another member', async () => {
     await renderMembers({ role: 'member' });
+
     expect(screen.queryByRole('button', { name: 'Minsu' })).toBeNull();
+  });
+
+  it('offers a member only the aliases on their own row', async () => {
+    await renderMembers({ role: 'member' });
 
     await pressControl('Jiwoo (you)');
 

@@ -116,19 +116,28 @@ it('sends the queued read state on reconnect', async () => {
   expect(markNotificationsRead.mock.calls).toMatchObject([[{ subjectId: null }]]);
 });
 
-it('explains a denial and opens the system settings', async () => {
-  function subscribeToPermission(onChange) {
-    onChange('denied');
-    return () => {};
+describe('a denied permission', () => {
+  function renderDenial() {
+    function subscribeToPermission(onChange) {
+      onChange('denied');
+      return () => {};
+    }
+    return renderRecords([{}], { services: overrideLocalNotifications({ subscribeToPermission }) });
   }
-  const { services } = await renderRecords([{}], {
-    services: overrideLocalNotifications({ subscribeToPermission }),
+
+  it('is explained', async () => {
+    await renderDenial();
+
+    expect(await screen.findByText(/Notifications for Doran are off/)).toBeVisible();
   });
-  expect(await screen.findByText(/Notifications for Doran are off/)).toBeVisible();
 
-  await pressControl('Open Settings');
+  it('links to the system settings', async () => {
+    const { services } = await renderDenial();
 
-  expect(services.openSystemSettings).toHaveBeenCalled();
+    await pressControl('Open Settings');
+
+    expect(services.openSystemSettings).toHaveBeenCalled();
+  });
 });
 
 it('links a reminder to the exact alarm setting on a system that has one', async () => {

@@ -192,7 +192,8 @@ describe('sign-out', () => {
     mockCallable(unregisterDeviceCallable, () => new Promise(() => {}));
     const { runtime } = await launchApp();
 
-    await signOut();
+    void fireEvent.press(screen.getByRole('button', { name: 'End session' }));
+    await act(() => jest.advanceTimersByTimeAsync(3_000));
 
     expect(runtime.sessionStore.getState().session).toBeNull();
   });

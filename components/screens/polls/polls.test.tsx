@@ -36,10 +36,7 @@ function findOption(name) {
   return screen.findByRole('radio', { name });
 }
 
-afterEach(() => {
-  jest.useRealTimers();
-  jest.clearAllMocks();
-});
+afterEach(() => jest.clearAllMocks());
 
 describe('voting', () => {
   it('counts a changed vote before the server confirms it', async () => {
@@ -87,10 +84,6 @@ describe('voting', () => {
 
 describe('closing', () => {
   async function advanceWithClosingTime(closesAt, elapsedMs) {
-    // React's scheduler stalls in later tests if one of its callbacks stays in a fake queue.
-    jest.useFakeTimers({
-      doNotFake: ['nextTick', 'performance', 'queueMicrotask', 'setImmediate'],
-    });
     await act(async () => setServerDocuments({ [POLL_PATH]: createPollFields({ closesAt }) }));
     await act(async () => jest.advanceTimersByTime(elapsedMs));
   }

@@ -8,7 +8,6 @@ import { pressControl } from '~/tests/unit/pressControl';
 import { mockCallable, renderApp, TEST_GROUP_ID, TEST_USER_ID } from '~/tests/unit/renderApp';
 
 // The recorder polls on an interval, which must fire only inside `act`.
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
 function listLocalRecordings({ session }) {
   return Object.values(session.recording.localRecordingStore.getState());

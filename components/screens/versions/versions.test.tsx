@@ -97,16 +97,23 @@ describe('a confirmed save that the server has not copied yet', () => {
   });
 });
 
-it('drops the badge of a refused save and keeps its text', async () => {
-  await renderNote();
-  refuseNextSave('permission-denied');
+describe('a refused save', () => {
+  beforeEach(async () => {
+    await renderNote();
+    refuseNextSave('permission-denied');
+    await saveText(NOTE_SUMMARY, 'Mine');
+    await screen.findByText("1 change couldn't be saved");
+  });
 
-  await saveText(NOTE_SUMMARY, 'Mine');
-  await screen.findByText("1 change couldn't be saved");
-  expect(screen.queryByText('Pending')).toBeNull();
-  await pressControl("1 change couldn't be saved");
+  it('loses its badge', () => {
+    expect(screen.queryByText('Pending')).toBeNull();
+  });
 
-  expect(await screen.findByText(/Summary\sMine/)).toBeOnTheScreen();
+  it('keeps its text', async () => {
+    await pressControl("1 change couldn't be saved");
+
+    expect(await screen.findByText(/Summary\sMine/)).toBeOnTheScreen();
+  });
 });
 
 it("keeps the user's text in an open editor when their queued save conflicts", async () => {
