@@ -43,7 +43,7 @@ describe('the board badge', () => {
     await pressControl('Board, 2 unread', 'tab');
     await pressControl('Documents', 'tab');
 
-    expect(screen.getByRole('tab', { name: 'Board' })).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: /^Board/ })).toHaveAccessibleName('Board');
   });
 
   it('counts only what arrives after leaving the Board tab', async () => {

@@ -1,7 +1,16 @@
 import { range } from 'es-toolkit';
 
+interface TaskFields extends Record<string, unknown> {
+  groupId?: string;
+  ownerId?: string;
+}
+
 /** Returns the stored fields of an open task that is assigned to `ownerId`. */
-export function createTaskFields({ groupId = 'team', ownerId = 'jiwoo', ...fields } = {}) {
+export function createTaskFields({
+  groupId = 'team',
+  ownerId = 'jiwoo',
+  ...fields
+}: TaskFields = {}) {
   return {
     groupId,
     title: 'Send the report',
