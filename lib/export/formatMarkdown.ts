@@ -1,6 +1,12 @@
-import { compact, maxBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import { escapeMarkdown } from '../markdown/escapeMarkdown';
+import {
+  formatCode,
+  formatLink,
+  joinInlineMarkdown,
+  transformTrimmed,
+} from '../markdown/inlineSyntax';
 import type { BodyBlock } from '../markdown/parseBlocks';
 import { type InlineSpan, joinSpanTexts } from '../markdown/parseInline';
 import { formatClockTime } from '../time/clockTime';
@@ -9,11 +15,6 @@ import type { ExportContent, ExportSection } from './types';
 /** Four backticks, so that a code line can hold three. */
 const CODE_FENCE = '````';
 const LIST_INDENT = '    ';
-
-/** Transforms `text` without its outer whitespace, which must stay outside emphasis markers. */
-function transformTrimmed(text: string, transform: (trimmedText: string) => string): string {
-  return text.replace(/\S(?:.*\S)?/s, transform);
-}
 
 /** Also escapes `~`, because other apps strike through the middle of `3~5명 10~12시`. */
 function escapeText(text: string): string {
@@ -24,17 +25,21 @@ function escapeText(text: string): string {
     .join('\\~');
 }
 
-function formatCode(code: string): string {
-  const longestRun = maxBy(code.match(/`+/g) ?? [], (run) => run.length);
-  return longestRun ? `\`${longestRun} ${code} ${longestRun}\`` : `\`${code}\``;
-}
-
-/** CommonMark ignores a marker between punctuation and a letter, as in `**예산(안)**을`. */
-function needsHtmlEmphasis(previousText: string, content: string, nextText: string): boolean {
-  return [
-    previousText.slice(-1) + content.slice(0, 1),
-    nextText.slice(0, 1) + content.slice(-1),
-  ].some((characters) => /^[\p{L}\p{N}][\p{P}\p{S}]$/u.test(characters));
+/**
+ * CommonMark ignores a marker between punctuation and a word, as in `**예산(안)**을`, and reads the
+ * markers of adjacent spans as one. `outerCharacter` is the one of `neighbor` next to the marker.
+ */
+function isMarkerUnsafe(
+  innerCharacter = '',
+  outerCharacter = '',
+  neighbor: InlineSpan | undefined
+): boolean {
+  if (!/\S/.test(innerCharacter) || !/\S/.test(outerCharacter)) {
+    return false;
+  }
+  const isBetweenPunctuationAndWord =
+    /[^\p{L}\p{N}]/u.test(innerCharacter) && /\P{P}/u.test(outerCharacter);
+  return isBetweenPunctuationAndWord || neighbor?.isBold === true || neighbor?.isItalic === true;
 }
 
 function formatEmphasis(
@@ -55,15 +60,14 @@ function formatEmphasis(
 function formatSpan(span: InlineSpan, index: number, spans: InlineSpan[]): string {
   const { text, isCode, url } = span;
   const content = isCode ? formatCode(text) : escapeText(text);
-  const usesHtml = needsHtmlEmphasis(
-    spans[index - 1]?.text ?? '',
-    content,
-    spans[index + 1]?.text ?? ''
-  );
+  const [previousSpan, nextSpan] = [spans[index - 1], spans[index + 1]];
+  const usesHtml =
+    isMarkerUnsafe(content.at(0), previousSpan?.text.at(-1), previousSpan) ||
+    isMarkerUnsafe(content.at(-1), nextSpan?.text.at(0), nextSpan);
   const styledContent = transformTrimmed(content, (trimmedText) =>
     formatEmphasis(trimmedText, span, usesHtml)
   );
-  return url ? `[${styledContent}](<${url.replace(/[\\<>]/g, '\\$&')}>)` : styledContent;
+  return url ? formatLink(styledContent, url) : styledContent;
 }
 
 function formatLine({ kind, spans, timeMs, ordinal, isChecked }: BodyBlock): string {
@@ -72,7 +76,7 @@ function formatLine({ kind, spans, timeMs, ordinal, isChecked }: BodyBlock): str
     kind === 'subheading' && '###',
     kind === 'listItem' && (ordinal ?? '-'),
     isChecked !== undefined && (isChecked ? '[x]' : '[ ]'),
-    spans.map(formatSpan).join(''),
+    joinInlineMarkdown(spans.map(formatSpan)),
     timeMs !== null && `[${formatClockTime(timeMs)}]`,
   ]).join(' ');
 }
