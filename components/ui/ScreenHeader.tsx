@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { PressableBox } from './PressableBox';
 
-const MAX_TITLE_SCALE = 1.4;
+const MAX_TITLE_SCALE = 1.2;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -30,8 +30,6 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const [leftWidth, setLeftWidth] = useState(0);
   const [rightWidth, setRightWidth] = useState(0);
-  // Both sides reserve the width of the wider one, which centres the title on the screen.
-  const sideStyle = title ? { flex: 1, minWidth: Math.max(leftWidth, rightWidth) } : undefined;
 
   const titleText = title ? (
     <AppText
@@ -44,40 +42,43 @@ export function ScreenHeader({
     </AppText>
   ) : null;
 
+  // A spacer beside the narrower side centres the title, and shrinks before the title truncates.
   return (
-    <View className="min-h-[52px] flex-row items-center justify-between gap-1 px-1.5">
-      <View className="items-start" style={sideStyle}>
-        <View
-          className="flex-row items-center"
-          onLayout={(event) => setLeftWidth(event.nativeEvent.layout.width)}>
-          {onBack && (
-            <IconButton
-              icon={backIcon}
-              label={t(backIcon === 'chevron-back' ? 'common.back' : 'common.close')}
-              color="foreground"
-              onPress={onBack}
-            />
-          )}
-          {left}
-        </View>
+    <View className="min-h-[52px] flex-row items-center gap-1 px-1.5">
+      <View
+        className="flex-row items-center"
+        onLayout={(event) => setLeftWidth(event.nativeEvent.layout.width)}>
+        {onBack && (
+          <IconButton
+            icon={backIcon}
+            label={t(backIcon === 'chevron-back' ? 'common.back' : 'common.close')}
+            color="foreground"
+            onPress={onBack}
+          />
+        )}
+        {left}
       </View>
-      {onTitlePress ? (
-        <PressableBox
-          aria-label={title}
-          onPress={() => onTitlePress()}
-          className="shrink flex-row items-center gap-1">
-          {titleText}
-          <Icon name="chevron-down" size={16} color="muted" />
-        </PressableBox>
-      ) : (
-        titleText
-      )}
-      <View className="items-end" style={sideStyle}>
-        <View
-          className="flex-row items-center"
-          onLayout={(event) => setRightWidth(event.nativeEvent.layout.width)}>
-          {right}
+      <View className="flex-1 flex-row items-center justify-center">
+        <View className="shrink" style={{ width: Math.max(rightWidth - leftWidth, 0) }} />
+        <View className="max-w-full">
+          {onTitlePress ? (
+            <PressableBox
+              aria-label={title}
+              onPress={() => onTitlePress()}
+              className="flex-row items-center gap-1">
+              {titleText}
+              <Icon name="chevron-down" size={16} color="muted" />
+            </PressableBox>
+          ) : (
+            titleText
+          )}
         </View>
+        <View className="shrink" style={{ width: Math.max(leftWidth - rightWidth, 0) }} />
+      </View>
+      <View
+        className="flex-row items-center"
+        onLayout={(event) => setRightWidth(event.nativeEvent.layout.width)}>
+        {right}
       </View>
     </View>
   );
