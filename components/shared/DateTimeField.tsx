@@ -10,6 +10,8 @@ import { Icon } from '~/components/ui/Icon';
 import { IconButton } from '~/components/ui/IconButton';
 import { joinClassNames } from '~/components/ui/joinClassNames';
 import { PressableBox } from '~/components/ui/PressableBox';
+import { TABULAR_DIGITS } from '~/components/ui/theme/typography';
+import { useIsLargeText } from '~/components/ui/theme/useIsLargeText';
 import { useTheme } from '~/components/ui/theme/useTheme';
 import { useDateFormatter } from '~/hooks/useDateFormatter';
 import { useLanguage, useServices } from '~/hooks/useRuntime';
@@ -39,6 +41,7 @@ export function DateTimeField({
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const { colorScheme } = useTheme();
+  const isLargeText = useIsLargeText();
   const language = useLanguage();
   const formatDate = useDateFormatter();
   const [openMode, setOpenMode] = useState<PickerMode | null>(null);
@@ -70,14 +73,17 @@ export function DateTimeField({
               aria-label={t(`common.dateField.${mode}`, { label, text })}
               onPress={() => openPicker(mode)}
               className={joinClassNames(
-                'max-w-full grow flex-row items-center gap-2 rounded-card border bg-surface px-4 py-3.5',
+                'max-w-full flex-row items-center gap-2 rounded-card border bg-surface px-4 py-3.5',
+                (mode === 'date' || isLargeText) && 'grow',
                 getFieldBorderClass({
                   isFocused: openMode === mode,
                   isInvalid: Boolean(errorMessage),
                 })
               )}>
               <Icon name={mode === 'date' ? 'calendar' : 'time'} size={18} color="gradient" />
-              <AppText className="shrink">{text}</AppText>
+              <AppText className="shrink" style={mode === 'time' && TABULAR_DIGITS}>
+                {text}
+              </AppText>
             </PressableBox>
           );
         })}

@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { joinClassNames } from './joinClassNames';
 import type { ColorToken } from './theme/tokens';
+import { TABULAR_DIGITS } from './theme/typography';
 
 type BadgeTone = 'accent' | 'neutral' | 'success' | 'danger';
 
@@ -32,7 +33,12 @@ export function Badge({ label, icon, tone = 'accent' }: BadgeProps): ReactElemen
           backgroundClass
         )}>
         {icon && <Icon name={icon} size={11} color={color} />}
-        <AppText variant="label" weight="semibold" color={color} className="shrink">
+        <AppText
+          variant="label"
+          weight="semibold"
+          color={color}
+          className="shrink"
+          style={TABULAR_DIGITS}>
           {label}
         </AppText>
       </View>

@@ -7,6 +7,7 @@ import { Divider } from '~/components/ui/Divider';
 import { joinClassNames } from '~/components/ui/joinClassNames';
 import { PendingBadge } from '~/components/ui/PendingBadge';
 import { PressableBox } from '~/components/ui/PressableBox';
+import { TABULAR_DIGITS } from '~/components/ui/theme/typography';
 
 interface UnitRowProps {
   title: string;
@@ -33,11 +34,7 @@ export function UnitRow({
       {index > 0 && <Divider />}
       <View testID="unit-row" className="flex-row items-center">
         <PressableBox onPress={() => onPress()} className="flex-1 flex-row items-center gap-3 py-3">
-          <AppText
-            variant="caption"
-            color="muted"
-            maxScale={1.2}
-            style={{ fontVariant: ['tabular-nums'] }}>
+          <AppText variant="caption" color="muted" maxScale={1.2} style={TABULAR_DIGITS}>
             {String(index + 1).padStart(2, '0')}
           </AppText>
           <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-0.5">

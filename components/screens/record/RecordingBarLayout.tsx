@@ -16,6 +16,7 @@ import { AppText } from '~/components/ui/AppText';
 import { Icon } from '~/components/ui/Icon';
 import { IconButton } from '~/components/ui/IconButton';
 import { PressableBox } from '~/components/ui/PressableBox';
+import { TABULAR_DIGITS } from '~/components/ui/theme/typography';
 import { useAnnouncement } from '~/components/ui/useAnnouncement';
 import { useActiveRecording, useRecorder, useStoppedRecording } from '~/hooks/useRecorder';
 import { formatClockTime } from '~/lib/time/clockTime';
@@ -56,7 +57,7 @@ function ActiveRecordingBar({ status }: { status: RecorderStatus }): ReactElemen
           weight="semibold"
           maxScale={MAX_TEXT_SCALE}
           className="ml-auto"
-          style={{ fontVariant: ['tabular-nums'] }}>
+          style={TABULAR_DIGITS}>
           {time}
         </AppText>
         <Icon name="chevron-forward" size={16} color="muted" />

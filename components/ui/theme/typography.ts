@@ -1,3 +1,5 @@
+import type { TextStyle } from 'react-native';
+
 export type FontWeight = 'regular' | 'medium' | 'semibold';
 export type Typeface = 'pretendard' | 'poppins';
 
@@ -13,6 +15,9 @@ export const FONT_FAMILIES: Record<Typeface, Record<FontWeight, string>> = {
 
 /** Upper bound of the app's text scale multiplied by the system's font scale. */
 export const MAX_TEXT_SCALE = 2;
+
+/** Gives every digit the same width, so that numbers align and a running clock does not move. */
+export const TABULAR_DIGITS: TextStyle = { fontVariant: ['tabular-nums'] };
 
 interface TextVariantStyle {
   fontSize: number;

@@ -1,16 +1,16 @@
 import { clamp } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextStyle, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { AppText } from '~/components/ui/AppText';
+import { TABULAR_DIGITS } from '~/components/ui/theme/typography';
 import type { Playback } from '~/hooks/usePlayback';
 import { formatClockTime } from '~/lib/time/clockTime';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-const TABULAR_DIGITS: TextStyle = { fontVariant: ['tabular-nums'] };
 
 interface ScrubberProps {
   playback: Playback;
