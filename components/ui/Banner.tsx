@@ -18,7 +18,7 @@ export function Banner({ icon, message, onPress }: BannerProps): ReactElement {
   const content = (
     <>
       <Icon name={icon} size={16} />
-      <AppText variant="caption" maxScale={1.4} className="shrink">
+      <AppText variant="caption" maxScale={1.2} className="shrink">
         {message}
       </AppText>
     </>

@@ -7,6 +7,9 @@ import { joinClassNames } from './joinClassNames';
 import { PressableBox, type PressableBoxProps } from './PressableBox';
 import { Spinner } from './Spinner';
 import type { ColorToken } from './theme/tokens';
+import { useIsLargeText } from './theme/useIsLargeText';
+
+const MAX_LABEL_SCALE = 1.6;
 
 type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'text' | 'danger';
 
@@ -51,6 +54,8 @@ export function Button({
   className,
   ...pressableProps
 }: ButtonProps): ReactElement {
+  // Large text omits the icons, whose width would wrap the label.
+  const isLargeText = useIsLargeText();
   // Dimming the gradient would make its dark label unreadable, so it turns grey instead.
   const isGrey = disabled && variant === 'primary';
   const { color, backgroundClass, hasGradient } = isGrey ? DISABLED_STYLE : VARIANT_STYLES[variant];
@@ -70,15 +75,16 @@ export function Button({
       {...pressableProps}>
       {hasGradient && <GradientView className="absolute inset-0 rounded-card" />}
       {isLoading && <Spinner color={color} />}
-      {!isLoading && icon && <Icon name={icon} size={19} color={color} />}
+      {!isLoading && !isLargeText && icon && <Icon name={icon} size={19} color={color} />}
       <AppText
         variant={isCompact ? 'body' : 'button'}
         weight="semibold"
+        maxScale={MAX_LABEL_SCALE}
         color={color}
         className="shrink text-center">
         {label}
       </AppText>
-      {trailingIcon && <Icon name={trailingIcon} size={19} color={color} />}
+      {!isLargeText && trailingIcon && <Icon name={trailingIcon} size={19} color={color} />}
     </PressableBox>
   );
 }

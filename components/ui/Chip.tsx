@@ -42,6 +42,7 @@ export function Chip({
         variant="caption"
         weight={isSelected ? 'semibold' : 'regular'}
         color={color}
+        maxScale={1.5}
         numberOfLines={1}
         className="shrink grow text-center">
         {label}

@@ -67,7 +67,7 @@ export function Composer({
     <View className="rounded-t-3xl bg-toolbar">
       <View className="gap-1 px-4 py-3">
         {disabledReason ? (
-          <AppText variant="caption" color="muted" className="px-1">
+          <AppText variant="caption" color="muted" maxScale={1.4} className="px-1">
             {disabledReason}
           </AppText>
         ) : null}

@@ -39,8 +39,8 @@ export function AskScreen({ route }: ScreenProps<'Ask'>): ReactElement {
   return (
     <Screen edges={['top']}>
       <StackHeader title={t('search.ask.title')} />
-      <View className="flex-row flex-wrap justify-center gap-x-2 px-4 pt-1">
-        <View className="max-w-full">
+      <View className="flex-row justify-center gap-2 px-4 pt-1">
+        <View className="shrink">
           <Chip
             label={group?.name ?? t('search.ask.thisGroup')}
             isSelected={!isAllGroups}

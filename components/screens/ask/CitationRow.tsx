@@ -59,7 +59,7 @@ export function CitationRow({
       <View className={isLargeText ? 'gap-1' : 'flex-row items-start gap-2'}>
         <Badge label={String(citationNumber)} />
         <View className="shrink grow">
-          <AppText weight="semibold" numberOfLines={2}>
+          <AppText weight="semibold" numberOfLines={isLargeText ? 4 : 2}>
             {documentTitle}
           </AppText>
           <AppText variant="label" weight="regular" color="muted">

@@ -46,6 +46,7 @@ export function TypingIndicator({ getMember, userIds }: TypingIndicatorProps): R
       <AppText
         variant="caption"
         color="muted"
+        maxScale={1.4}
         numberOfLines={1}
         ellipsizeMode="middle"
         className="shrink">

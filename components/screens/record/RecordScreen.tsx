@@ -7,6 +7,7 @@ import { RecordingOptionsFields } from '~/components/shared/RecordingOptionsFiel
 import { useStartRecording } from '~/components/shared/useStartRecording';
 import { AppText } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
+import { joinClassNames } from '~/components/ui/joinClassNames';
 import { ListSkeleton } from '~/components/ui/ListSkeleton';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { Screen } from '~/components/ui/Screen';
@@ -50,7 +51,7 @@ export function RecordScreen({ groupId }: GroupTabProps): ReactElement {
         )}
         {isLargeText && footnotes}
       </ScreenScrollView>
-      <View className="gap-2 py-2">
+      <View className={joinClassNames('gap-2 py-2', isLargeText && 'border-t border-border')}>
         <View className="self-center rounded-full bg-accent-tint p-2.5">
           <RoundButton
             icon={isRecording ? 'pulse' : 'mic'}

@@ -10,6 +10,7 @@ import { Card } from '~/components/ui/Card';
 import { Icon } from '~/components/ui/Icon';
 import { IconTile } from '~/components/ui/IconTile';
 import { SectionHeader } from '~/components/ui/SectionHeader';
+import { useIsLargeText } from '~/components/ui/theme/useIsLargeText';
 import { useGroups, useIsMember } from '~/hooks/useGroups';
 import { useLocalRecordings } from '~/hooks/useLocalRecordings';
 import { formatClockTime } from '~/lib/time/clockTime';
@@ -20,6 +21,7 @@ import { UnsentRecordingSheets } from './UnsentRecordingSheets';
 function UnsentRecordingCard({ recording }: { recording: LocalRecording }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { id, groupId, state, documentTitle, durationSec } = recording;
   const isMember = useIsMember(groupId).data ?? state !== 'group-unavailable';
   const groupName = useGroups().data?.find((group) => group.id === groupId)?.name;
@@ -37,12 +39,12 @@ function UnsentRecordingCard({ recording }: { recording: LocalRecording }): Reac
     <>
       <Card className="gap-3" onPress={openRecording}>
         <View className="flex-row items-center gap-3">
-          <IconTile icon={isMember ? 'cloud-upload' : 'cloud-offline'} />
+          {!isLargeText && <IconTile icon={isMember ? 'cloud-upload' : 'cloud-offline'} />}
           <View className="flex-1">
             <AppText variant="rowTitle" numberOfLines={2}>
               {documentTitle}
             </AppText>
-            <AppText variant="caption" color="muted" numberOfLines={1}>
+            <AppText variant="caption" color="muted" numberOfLines={2}>
               {compact([formatClockTime(durationSec * 1000), groupName]).join(' · ')}
             </AppText>
           </View>

@@ -8,11 +8,13 @@ import { Avatar } from '~/components/ui/Avatar';
 import { Card } from '~/components/ui/Card';
 import { Icon } from '~/components/ui/Icon';
 import { TextPromptSheet } from '~/components/ui/TextPromptSheet';
+import { useIsLargeText } from '~/components/ui/theme/useIsLargeText';
 import { useProfile, useUpdateProfile } from '~/hooks/useProfile';
 import { useSession } from '~/hooks/useSession';
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { email } = useSession();
   const name = useProfile().data?.displayName ?? '';
   const updateProfile = useUpdateProfile();
@@ -24,7 +26,7 @@ export function ProfileCard(): ReactElement {
         aria-label={`${t('settings.editName')}, ${name}, ${email ?? ''}`}
         onPress={() => setIsEditing(true)}
         className="flex-row items-center gap-3">
-        <Avatar name={name} color="category-1" size={46} />
+        {!isLargeText && <Avatar name={name} color="category-1" size={46} />}
         <View className="flex-1">
           <AppText variant="rowTitle">{name}</AppText>
           <AppText variant="caption" color="muted">
