@@ -1,15 +1,19 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
 import { CountBadge } from '~/components/ui/CountBadge';
 import { Icon } from '~/components/ui/Icon';
+import { joinClassNames } from '~/components/ui/joinClassNames';
 import { PressableBox } from '~/components/ui/PressableBox';
 import { useUnreadCounts } from '~/hooks/useUnreadCounts';
 
 import type { GroupTabName, GroupTabProps } from './routes';
+
+/** Below this window width, the longest label does not fit a fifth of the bar. */
+const MIN_WIDTH_FOR_EQUAL_TABS = 360;
 
 const TAB_ICONS = {
   Documents: 'document-text',
@@ -26,6 +30,7 @@ export function GroupTabBar({
   groupId,
 }: BottomTabBarProps & GroupTabProps): ReactElement {
   const { t } = useTranslation();
+  const hasEqualTabs = useWindowDimensions().width >= MIN_WIDTH_FOR_EQUAL_TABS;
   const { board, chat } = useUnreadCounts(groupId);
   const unreadCounts: Partial<Record<GroupTabName, number>> = { Board: board, Chat: chat };
 
@@ -47,7 +52,10 @@ export function GroupTabBar({
             aria-selected={isSelected}
             aria-label={count > 0 ? t('groups.withUnread', { label, count }) : label}
             onPress={() => navigation.navigate(name)}
-            className="min-w-[18%] grow items-center gap-1 pb-2 pt-2.5">
+            className={joinClassNames(
+              'items-center gap-1 pb-2 pt-2.5',
+              hasEqualTabs ? 'flex-1' : 'min-w-[18%] grow'
+            )}>
             <Icon
               name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
               size={26}

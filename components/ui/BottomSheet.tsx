@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { joinClassNames } from './joinClassNames';
 import { FrozenContent } from './overlay/FrozenContent';
 import { SheetPanel } from './overlay/SheetPanel';
 import { ParentSheetContext } from './overlay/sheetQueue';
@@ -75,10 +76,10 @@ export function BottomSheet({
                 <ScrollView
                   alwaysBounceVertical={false}
                   keyboardShouldPersistTaps="handled"
-                  contentContainerClassName="gap-3 px-4 pb-4 pt-1">
+                  contentContainerClassName={joinClassNames('gap-3 px-4 pt-1', !footer && 'pb-4')}>
                   {children}
                 </ScrollView>
-                {footer ? <View className="gap-2.5 px-4 pb-3">{footer}</View> : null}
+                {footer ? <View className="gap-2.5 px-4 py-3">{footer}</View> : null}
               </FrozenContent>
             </SheetPanel>
             <ToastHost />

@@ -3,7 +3,6 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { CARD_GAP, LIST_CONTENT_STYLE } from './theme/layout';
 
-const BOTTOM_PADDING = 24;
 /** Space under the caret for the bottom of its field and a line of error text. */
 const CARET_CLEARANCE = 56;
 
@@ -23,7 +22,7 @@ export function ScreenScrollView({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         LIST_CONTENT_STYLE,
-        { flexGrow: 1, gap: CARD_GAP, paddingBottom: BOTTOM_PADDING },
+        { flexGrow: 1, gap: CARD_GAP, paddingBottom: CARD_GAP },
         contentContainerStyle,
       ]}
       {...scrollViewProps}

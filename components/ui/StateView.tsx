@@ -51,7 +51,7 @@ export function StateView({
             {description}
           </AppText>
         ) : null}
-        {primaryAction && <Button className="mt-4 max-w-full" {...primaryAction} />}
+        {primaryAction && <Button className="mt-4 min-w-40 max-w-full" {...primaryAction} />}
         {secondaryAction && <Button variant="text" className="max-w-full" {...secondaryAction} />}
       </View>
     </ScrollView>
