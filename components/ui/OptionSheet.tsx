@@ -14,6 +14,8 @@ export interface SheetOption<Value> {
   description?: string;
   icon?: IconName;
   dotColor?: ColorToken;
+  /** Drawn in place of the dot, such as an `Avatar`. */
+  leading?: ReactNode;
   disabled?: boolean;
 }
 
@@ -45,7 +47,7 @@ export function OptionSheet<Value extends string | number | null>({
           <OptionRow
             key={String(option.value)}
             icon={option.icon}
-            leading={option.dotColor && <ColorDot color={option.dotColor} />}
+            leading={option.leading ?? (option.dotColor && <ColorDot color={option.dotColor} />)}
             title={option.label}
             subtitle={option.description}
             isSelected={option.value === value}

@@ -78,7 +78,7 @@ export function PollOptionRow({
           <Icon
             name={SELECTION_ICONS[role].unselected}
             size={20}
-            color={isClosed ? 'border' : 'muted'}
+            color={isClosed ? 'track' : 'muted'}
           />
         )}
         <View className={joinClassNames('flex-1', !isLargeText && 'flex-row items-center gap-2')}>

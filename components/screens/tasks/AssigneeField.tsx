@@ -48,6 +48,14 @@ export function AssigneeField({
     return id === userId ? t('tasks.assignee.self', { name }) : name;
   }
 
+  function renderAvatar(id: string | null): ReactElement {
+    return id === null ? (
+      <Icon name="person-circle-outline" size={26} color="muted" />
+    ) : (
+      <Avatar {...getMemberLabel(id)} size={26} />
+    );
+  }
+
   function openSheet(): void {
     Keyboard.dismiss();
     setIsSheetVisible(true);
@@ -60,13 +68,7 @@ export function AssigneeField({
         <ListRow
           aria-label={`${label}, ${getAssigneeName(assigneeId)}`}
           title={getAssigneeName(assigneeId)}
-          leading={
-            assigneeId === null ? (
-              <Icon name="person-circle-outline" size={26} color="muted" />
-            ) : (
-              <Avatar {...getMemberLabel(assigneeId)} size={26} />
-            )
-          }
+          leading={renderAvatar(assigneeId)}
           trailing={isSaving ? <Spinner /> : undefined}
           onPress={isEditable && !isSaving ? openSheet : undefined}
         />
@@ -77,7 +79,7 @@ export function AssigneeField({
         options={[userId, ...otherMemberIds, null].map((id) => ({
           value: id,
           label: getAssigneeName(id),
-          dotColor: getMemberLabel(id).color,
+          leading: renderAvatar(id),
         }))}
         value={assigneeId}
         onSelect={onChange}

@@ -48,7 +48,7 @@ export function TranscriptToolbar({
         {speakers.map(({ label, name, displayName, color }, index) => (
           <Chip
             key={label}
-            label={`${displayName} ${percentages[index]}%`}
+            label={`${displayName} · ${percentages[index]}%`}
             aria-label={t('documentDetail.speakers.chipLabel', {
               name: displayName,
               percentage: percentages[index],
