@@ -3,10 +3,10 @@ import type { documentDetail as korean } from '../ko/documentDetail';
 export const documentDetail: typeof korean = {
   untitled: 'Untitled recording',
   duration: {
-    seconds: '{{seconds}} sec',
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} hr',
-    hoursAndMinutes: '{{hours}} hr {{minutes}} min',
+    seconds: '{{seconds}}\u00a0sec',
+    minutes: '{{minutes}}\u00a0min',
+    hours: '{{hours}}\u00a0hr',
+    hoursAndMinutes: '{{hours}}\u00a0hr {{minutes}}\u00a0min',
   },
   tabs: {
     minutes: 'Minutes',

@@ -32,8 +32,8 @@ export const documents: typeof korean = {
     thisWeek: 'This week',
     lastWeek: 'Last week',
   },
-  speakerCount_one: '{{count}} speaker',
-  speakerCount_other: '{{count}} speakers',
+  speakerCount_one: '{{count}}\u00a0speaker',
+  speakerCount_other: '{{count}}\u00a0speakers',
   taskTally: '{{doneCount}} of {{taskCount}} tasks done',
   olderNeedNetwork: 'Connect to the internet to see older documents.',
   add: {

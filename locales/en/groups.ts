@@ -6,8 +6,8 @@ export const groups: typeof korean = {
   allGroups: 'All groups',
   switchGroup: 'Switch group',
   tasks: 'Tasks',
-  memberCount_one: '{{count}} member',
-  memberCount_other: '{{count}} members',
+  memberCount_one: '{{count}}\u00a0member',
+  memberCount_other: '{{count}}\u00a0members',
   withUnread: '{{label}}, {{count}} unread',
   tabs: {
     Documents: 'Documents',
@@ -52,8 +52,7 @@ export const groups: typeof korean = {
     title: 'Join by invite code',
     header: 'Join a group',
     heading: 'Enter the invite code',
-    description:
-      "It's the 8 characters from the group's admin. Members will see your name once you join.",
+    description: 'Ask an admin for the 8 characters. Members will see your name.',
     label: 'Invite code',
     submit: 'Join',
     full: 'This group is full.',

@@ -32,8 +32,7 @@ export const search: typeof korean = {
     placeholder: 'Ask about past meetings',
     empty: {
       title: 'What would you like to know?',
-      description:
-        'Answers come from your minutes and transcripts, with the lines that back them up.',
+      description: 'Answers cite your minutes and transcripts.',
       noDocuments:
         "There's nothing to answer from yet. Record a meeting or write a document first.",
     },

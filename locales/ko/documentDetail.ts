@@ -48,7 +48,7 @@ export const documentDetail = {
     rename: '이름 바꾸기',
     nameLabel: '화자 이름',
     linkTitle: '멤버와 연결',
-    linkHint: '이 화자가 맡기로 한 할 일에 담당자가 없으면 연결한 멤버가 담당자가 돼요.',
+    linkHint: '담당자가 없는 이 화자의 할 일은 연결한 멤버가 맡아요.',
     link: '연결하기',
     unlink: '연결 해제',
   },

@@ -17,7 +17,7 @@ export const documents = {
       thisYear: '올해',
     },
     custom: {
-      title: '직접 선택',
+      title: '기간 직접 선택',
       firstDay: '시작일',
       lastDay: '종료일',
       label: '{{firstDay}} ~ {{lastDay}}',

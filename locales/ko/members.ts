@@ -66,7 +66,7 @@ export const members = {
   },
   delete: {
     title: '그룹 삭제',
-    description: '모든 멤버의 목록에서 사라져요',
+    description: '그룹의 모든 내용이 함께 삭제돼요',
     question: '그룹을 삭제할까요?',
     message:
       '‘{{groupName}}’의 녹음, 문서, 할 일, 일정, 게시글, 채팅이 모두 사라지고 되돌릴 수 없어요.',

@@ -12,7 +12,7 @@ export const progress = {
   memberProgress: '{{name}} 님의 진도',
   empty: {
     title: '아직 단원이 없어요',
-    description: '함께 공부할 단원을 추가하고 서로의 진도를 확인해 보세요.',
+    description: '단원을 추가하고 서로의 진도를 확인해 보세요.',
     cardDescription: '단원을 추가해 보세요',
   },
   add: {

@@ -40,7 +40,7 @@ export const record = {
     bookmark: '북마크',
     bookmarks: '북마크',
     bookmarkAdded: '{{time}}에 북마크했어요',
-    bookmarkHint: '중요한 순간에 북마크를 누르면 나중에 바로 찾아 들을 수 있어요.',
+    bookmarkHint: '중요한 순간을 북마크하면 바로 찾아 들을 수 있어요.',
     stop: '끝내기',
     pause: '일시정지',
     resume: '이어서 녹음',

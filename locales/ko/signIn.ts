@@ -4,7 +4,7 @@ export const signIn = {
   privacy: '녹음은 우리 그룹만 열어 볼 수 있어요.',
   email: {
     title: '이메일 주소를 알려 주세요',
-    description: '비밀번호는 필요 없어요. 6자리 코드를 메일로 보내 드릴게요.',
+    description: '비밀번호 대신 6자리 코드를 메일로 보내 드릴게요.',
     label: '이메일 주소',
     submit: '코드 받기',
   },
@@ -19,7 +19,7 @@ export const signIn = {
   name: {
     header: '환영해요',
     title: '어떻게 불러 드릴까요?',
-    description: '회의에서 부르는 이름을 적으면 맡은 할 일을 알아서 찾아 드려요.',
+    description: '회의에서 불리는 이름으로 내 할 일을 찾아 드려요.',
     label: '이름',
     submit: '시작하기',
   },
