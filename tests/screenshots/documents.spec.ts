@@ -80,6 +80,7 @@ test('empty list and import', async ({ openPhone, t }) => {
   await captureScreen(page, 'import-form');
   await submitImport(page, t);
   await pressButton(page, t('common.back'));
-  await expect(page.getByTestId('document-card')).toBeVisible();
+  await page.getByRole('tab', { name: t('groups.tabs.Documents') }).click();
+  await expect(page.getByTestId('document-card')).toContainText(t('common.pending'));
   await captureScreen(page, 'documents-pending');
 });

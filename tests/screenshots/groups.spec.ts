@@ -43,4 +43,13 @@ test('long group name, offline', async ({ openPhone, t }) => {
   await setOffline(page, true);
   await expect(page.getByText(t('sync.offline'))).toBeVisible();
   await captureScreen(page, 'groups-offline');
+
+  await setOffline(page, false);
+  await page.getByRole('button', { name }).click();
+  await expect(page.getByText(t('documents.empty.title'))).toBeVisible();
+  await captureScreen(page, 'groups-long-header');
+
+  await pressButton(page, t('documents.ask'));
+  await expect(page.getByText(t('search.ask.empty.noDocuments'))).toBeVisible();
+  await captureScreen(page, 'ask-long-group-name');
 });

@@ -58,10 +58,13 @@ test('Ask', async ({ openPhone, seed, language, t }) => {
   await captureScreen(page, 'ask-empty');
 
   await suggestion.click();
-  await expect(
-    page.getByRole('button', { name: t('search.ask.citation', { citationNumber: 1 }) })
-  ).toBeVisible();
+  const citation = page.getByRole('button', {
+    name: t('search.ask.citation', { citationNumber: 1 }),
+  });
+  await expect(citation).toBeVisible();
   await captureScreen(page, 'ask-answer');
+  await citation.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'ask-citation');
 
   const interceptedRoute = new Promise(
     (resolve) => void page.route('**/askQuestion', resolve, { times: 1 })

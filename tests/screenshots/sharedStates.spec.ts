@@ -6,6 +6,8 @@ import { createTestGroup } from '../support/createTestGroup';
 import { createTestUser } from '../support/createTestUser';
 import { captureScreen, expect, restartApp, setOffline, test } from './support/fixtures';
 
+const FIRESTORE_URL_PATTERN = new RegExp(`:${DEV_PORTS.firestore}/`);
+
 /** Leaves every later request to `port` unanswered. */
 function stallRequests(page, port) {
   return page.route(new RegExp(`:${port}/`), () => {});
@@ -33,6 +35,26 @@ test('submitting, loading, and offline without a cache', async ({ openPhone, t }
   await setOffline(page, true);
   await expect(page.getByText(t('sync.notCached.title'))).toBeVisible();
   await captureScreen(page, 'state-not-cached');
+});
+
+test('load error and retry', async ({ openPhone, t }) => {
+  const admin = await createTestUser();
+  const { name } = await createTestGroup({ admin });
+  const page = await openPhone(admin);
+
+  // The rules refuse a query on a collection that they do not name.
+  await page.route(FIRESTORE_URL_PATTERN, (route) =>
+    route.continue({
+      postData: route.request().postData()?.replaceAll('%22documents%22%7D', '%22unknown%22%7D'),
+    })
+  );
+  await page.getByRole('button', { name }).click();
+  await expect(page.getByText(t('sync.loadFailed'))).toBeVisible();
+  await captureScreen(page, 'state-load-failed');
+
+  await page.unroute(FIRESTORE_URL_PATTERN);
+  await pressButton(page, t('common.retry'));
+  await expect(page.getByText(t('documents.empty.title'))).toBeVisible();
 });
 
 test('removed member, deleted account and root error', async ({ openPhone, t }) => {
