@@ -64,6 +64,21 @@ describe('without a server', () => {
     expect(await loadRowsAfterRestart(definition)).toEqual([createRow('b')]);
   });
 
+  it('serves a document that was listed after it had been missing', async () => {
+    const definition = { documentPath: 'groups/g/posts/c', schema };
+    await (await launchCache()).loadRows(definition, []);
+    await (await launchCache()).loadRows(POSTS, [createRow('c')]);
+
+    expect(await loadRowsAfterRestart(definition)).toEqual([createRow('c')]);
+  });
+
+  it('remembers that a document is missing', async () => {
+    const definition = { documentPath: 'groups/g/posts/a', schema };
+    await (await launchCache()).loadRows(definition, []);
+
+    expect(await loadRowsAfterRestart(definition)).toEqual([]);
+  });
+
   it('runs a new filter on stored rows', async () => {
     const definition = { ...POSTS, filters: [['title', '==', 'b']] };
 

@@ -40,15 +40,16 @@ export class QueryStorage {
   /** Returns `undefined` when nothing is known about the query. */
   async readRows(definition: QueryDefinition): Promise<QueryRow[] | undefined> {
     const storedQuery = await this.readQuery(getQueryKey(definition));
-    const paths = storedQuery?.rows.map(({ path }) => path) ?? (await this.listPaths(definition));
+    const paths = await this.listPaths(definition, storedQuery);
     const storedRows = await Promise.all(
       paths.map(async (path) => {
         const entity = await this.storage.readValue(ENTITY_PREFIX + path, definition.schema);
         return entity && { path, entity, isPending: false };
       })
     );
-    const rows = selectRows(definition, compact(storedRows)).slice(0, definition.limit);
-    const isComplete = storedQuery !== undefined && !storedRows.includes(undefined);
+    const readableRows = compact(storedRows);
+    const rows = selectRows(definition, readableRows).slice(0, definition.limit);
+    const isComplete = storedQuery?.rows.length === readableRows.length;
     return isComplete || rows.length > 0 ? rows : undefined;
   }
 
@@ -107,12 +108,18 @@ export class QueryStorage {
     }
   }
 
-  /** Returns the paths that other queries have cached from the same source. */
-  private async listPaths(definition: QueryDefinition): Promise<string[]> {
+  /** Without `storedQuery`, returns the paths that other queries have cached from its source. */
+  private async listPaths(
+    definition: QueryDefinition,
+    storedQuery?: StoredQuery
+  ): Promise<string[]> {
+    // A list can have stored a document that `storedQuery` records as missing.
     if ('documentPath' in definition) {
       return [definition.documentPath];
     }
-    const queries = await this.readQueries(`${getSourceName(definition)}?`);
+    const queries = storedQuery
+      ? [storedQuery]
+      : await this.readQueries(`${getSourceName(definition)}?`);
     return uniq(queries.flatMap(({ rows }) => rows.map(({ path }) => path)));
   }
 
