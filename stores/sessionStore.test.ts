@@ -67,6 +67,12 @@ it('keeps unsent audio when the sign-in has expired', async () => {
   expect(listAccountData()).toContain(AUDIO_PATH);
 });
 
+it('cancels the reminders when the sign-in has expired', async () => {
+  await launchApp({ isSignedIn: false });
+
+  expect(services.localNotifications.clearNotifications).toHaveBeenCalled();
+});
+
 it('cancels a sign-out that never reached Firebase Auth', async () => {
   await interruptSignOut(runtime.backend.auth, 'signOut');
   await launchApp({ isSignedIn: true });

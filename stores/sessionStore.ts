@@ -49,7 +49,11 @@ export async function loadSessionStore(
       return;
     }
     store.setState({ session: null });
-    await session?.closeSession();
+    if (session) {
+      await session.closeSession();
+      // Reminders show task titles, and nothing updates them once the session is closed.
+      await services.localNotifications.clearNotifications().catch(services.reportError);
+    }
     if (account) {
       store.setState({ session: await openSession(account, dependencies) });
       await deviceStorage.writeValue(ACCOUNT_KEY, account);
