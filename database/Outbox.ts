@@ -31,7 +31,7 @@ export interface OutboxEntry<Payload = unknown> {
   errorCode: ErrorCode | null;
 }
 
-export interface OutboxOptions {
+interface OutboxOptions {
   storage: EncryptedStorage;
   backend: Backend;
   mutations: MutationDefinition[];

@@ -5,7 +5,7 @@ export interface Identified {
 }
 
 type FilterValue = string | number | boolean | Date | null;
-export type FilterOperator = '==' | '<' | '<=' | '>' | '>=' | 'array-contains';
+type FilterOperator = '==' | '<' | '<=' | '>' | '>=' | 'array-contains';
 export type QueryFilter = [field: string, operator: FilterOperator, value: FilterValue];
 export type QueryOrder = [field: string, direction: 'asc' | 'desc'];
 

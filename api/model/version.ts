@@ -6,7 +6,7 @@ import { LIMITS } from './limits';
 import { getDocumentSubcollectionPath } from './paths';
 import { templateSchema } from './template';
 
-export const documentContentSchema = z.object({
+const documentContentSchema = z.object({
   title: titleSchema,
   body: z.string().max(LIMITS.documentBodyLength),
 });
