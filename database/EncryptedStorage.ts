@@ -92,6 +92,11 @@ export class EncryptedStorage {
     return this.runSerially(() => this.removeKeys(keys));
   }
 
+  /** Resolves once every earlier write has settled. Reads do not wait for writes. */
+  waitForWrites(): Promise<void> {
+    return this.runSerially(() => Promise.resolve());
+  }
+
   /** Deletes every value and the scope's key. Later writes store nothing. */
   destroyScope(): Promise<void> {
     return this.runSerially(async () => {

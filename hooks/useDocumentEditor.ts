@@ -57,7 +57,7 @@ function createSession(current: VersionContent, draft: DocumentDraft | null = nu
 
 /** Keeps `draft` in storage, where `null` removes it. Returns a function that removes it at once. */
 function useDraftPersistence(draftKey: string, draft: DocumentDraft | null): () => Promise<void> {
-  const { storage } = useSession();
+  const { storage, draftWatcher } = useSession();
   const { reportError } = useServices();
   const writeDraft = useMemo(
     () =>
@@ -75,11 +75,13 @@ function useDraftPersistence(draftKey: string, draft: DocumentDraft | null): () 
   useEffect(() => {
     // Timers stop in the background, where the system can terminate the app.
     const subscription = AppState.addEventListener('change', () => writeDraft.flush());
+    const unlockDraft = draftWatcher.lockDraft(draftKey);
     return () => {
       subscription.remove();
       writeDraft.flush();
+      unlockDraft();
     };
-  }, [writeDraft]);
+  }, [writeDraft, draftWatcher, draftKey]);
 
   return () => {
     writeDraft.cancel();

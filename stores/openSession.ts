@@ -12,6 +12,7 @@ import { type Backend, generateId } from '~/platform/backend';
 import type { AppServices } from '~/platform/services';
 import { type RecordingSession, wipeLocalAudio } from '~/recording/createRecordingSession';
 
+import { DraftWatcher } from './DraftWatcher';
 import { type NetworkStore, subscribeToReconnect } from './networkStore';
 import { openRecordingSession } from './openRecordingSession';
 
@@ -30,6 +31,7 @@ export interface Session extends Account {
   storage: EncryptedStorage;
   queryCache: QueryCache;
   outbox: Outbox;
+  draftWatcher: DraftWatcher;
   recording: RecordingSession;
   /** Stops all background work, and keeps the stored data. */
   closeSession: () => Promise<void>;
@@ -65,15 +67,17 @@ export async function openSession(
   const queryStorage = new QueryStorage(storage);
   const listenToQuery = createFirestoreListener(backend.firestore, reportError);
   const queryCache = new QueryCache(queryStorage, listenToQuery, reportError);
+  const isOnline = (): boolean => networkStore.getState().isOnline;
   const outbox = new Outbox({
     storage,
     backend,
     mutations: MUTATIONS,
     generateId: () => generateId(backend),
-    isOnline: () => networkStore.getState().isOnline,
+    isOnline,
     reportError,
   });
   await outbox.loadEntries();
+  const draftWatcher = new DraftWatcher({ storage, queryCache, outbox, isOnline, reportError });
   const recording = openRecordingSession(account.userId, storage, {
     services,
     backend,
@@ -83,6 +87,7 @@ export async function openSession(
   function resumeSync(): void {
     queryCache.retryFailedQueries();
     void outbox.flushEntries();
+    draftWatcher.checkDrafts();
     recording.uploadQueue.resumeUploads();
   }
 
@@ -102,11 +107,13 @@ export async function openSession(
     storage,
     queryCache,
     outbox,
+    draftWatcher,
     recording,
     async closeSession() {
       unsubscribeFromReconnect();
       appStateSubscription.remove();
       outbox.stopSending();
+      draftWatcher.stopWatching();
       queryCache.stopListeners();
       await recording.closeRecordingSession();
     },

@@ -1,13 +1,25 @@
-import type { DocumentKey } from '~/api/model/document';
+import { type DocumentKey, documentKeySchema } from '~/api/model/document';
+import { AppError } from '~/api/model/errors';
 import { getCollectionPath, getEntityPath, getGroupPath } from '~/api/model/paths';
 import type { Template } from '~/api/model/template';
+import { documentDraftSchema } from '~/api/model/version';
 import type { EncryptedStorage } from '~/database/EncryptedStorage';
+import { defineMutation } from '~/database/mutation';
 import { findGroupId } from '~/database/query';
+import { formatPlainContent } from '~/lib/editor/content';
 
 const KEY_PREFIX = 'documentDrafts/';
 
 export function getDocumentDraftKey({ groupId, documentId }: DocumentKey): string {
   return KEY_PREFIX + getEntityPath(groupId, 'documents', documentId);
+}
+
+/** Returns the documents that have a draft under `getDocumentDraftKey`. */
+export function listDraftedDocuments(storage: EncryptedStorage): DocumentKey[] {
+  return storage.listKeys(KEY_PREFIX).flatMap((key) => {
+    const [, groupId, documentId] = /\/groups\/([^/]+)\/documents\/([^/]+)$/.exec(key) ?? [];
+    return groupId && documentId ? [{ groupId, documentId }] : [];
+  });
 }
 
 export function getTemplateDraftKey(groupId: string, template: Template): string {
@@ -30,3 +42,17 @@ export function retainGroupDrafts(storage: EncryptedStorage, groupIds: string[])
   });
   return storage.removeValues(obsoleteKeys);
 }
+
+/**
+ * Is always refused, as a save to a deleted document is, which lists its text under "Unsaved
+ * changes". Unlike a save, it accepts an invalid title or body.
+ */
+export const deletedDocumentDraftMutation = defineMutation({
+  name: 'deletedDocumentDraft',
+  payloadSchema: documentKeySchema.extend(documentDraftSchema.omit({ base: true }).shape),
+  getOrderingKey: (draft) => getDocumentDraftKey(draft),
+  getLocalChanges: () => [],
+  getUserText: (draft) => formatPlainContent(draft),
+  sendMutation: (_backend, { documentId }) =>
+    Promise.reject(new AppError('not-found', `documentId=${documentId} does not exist`)),
+});

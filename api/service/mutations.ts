@@ -1,5 +1,6 @@
 import type { MutationDefinition } from '~/database/mutation';
 
+import { deletedDocumentDraftMutation } from './drafts';
 import { EVENT_MUTATIONS } from './events';
 import { markNotificationsReadMutation } from './notifications';
 import { POLL_MUTATIONS } from './polls';
@@ -21,6 +22,7 @@ export const MUTATIONS: MutationDefinition[] = [
   updateProfileMutation,
   ...READ_MARK_MUTATIONS,
   ...VERSION_MUTATIONS,
+  deletedDocumentDraftMutation,
   ...TASK_MUTATIONS,
   ...EVENT_MUTATIONS,
   ...POST_MUTATIONS,

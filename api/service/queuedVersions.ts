@@ -29,6 +29,14 @@ function isVersionWrite(entry: OutboxEntry): entry is OutboxEntry<DocumentCreati
   return isEntryOf(entry, createDocumentMutation) || isEntryOf(entry, saveVersionMutation);
 }
 
+/** Includes a refused creation, which the user can retry. */
+export function isCreationQueued(entries: OutboxEntry[], documentKey: DocumentKey): boolean {
+  return entries.some(
+    (entry) =>
+      isEntryOf(entry, createDocumentMutation) && isSameDocument(entry.payload, documentKey)
+  );
+}
+
 /** Returns the versions that the queue will create, up to its first refused write. */
 export function listPendingVersions(
   entries: OutboxEntry[],
