@@ -65,12 +65,14 @@ export function RefusedChangeCard({ entry }: { entry: OutboxEntry }): ReactEleme
               label={t('common.discard')}
               onPress={discardAction.runAction}
             />
-            <Button
-              isCompact
-              variant="tinted"
-              label={t('common.retry')}
-              onPress={retryAction.runAction}
-            />
+            {entry.errorCode !== 'not-found' && (
+              <Button
+                isCompact
+                variant="tinted"
+                label={t('common.retry')}
+                onPress={retryAction.runAction}
+              />
+            )}
           </>
         )}
       </View>

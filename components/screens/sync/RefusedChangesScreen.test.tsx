@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { updateDoc } from 'firebase/firestore';
 
 import { updateProfileMutation } from '~/api/service/profile';
+import { i18n } from '~/locales/i18n';
 import { pressControl } from '~/tests/unit/pressControl';
 import { renderApp, TEST_USER_ID } from '~/tests/unit/renderApp';
 
@@ -24,6 +25,15 @@ it('removes a change that succeeds on retry', async () => {
   await pressControl('Retry');
 
   expect(await screen.findByText('Nothing left to review')).toBeOnTheScreen();
+});
+
+it('offers no retry once the target has been deleted', async () => {
+  updateDoc.mockRejectedValueOnce({ code: 'not-found' });
+
+  await pressControl('Retry');
+
+  await screen.findByText(i18n.t('errors.not-found'));
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
 it('keeps a change when its discard is cancelled', async () => {
