@@ -54,6 +54,7 @@ export async function wipeLocalData(
     storage.destroyScope(),
     wipeLocalAudio(userId, services),
     services.sharing.clearSharedFiles(),
+    services.filePicker.clearPickedFiles(),
     services.localNotifications.clearNotifications(),
   ]);
 }

@@ -20,4 +20,9 @@ export class FakeFilePicker implements FilePicker {
       deleteCopy: () => URL.revokeObjectURL(uri),
     };
   }
+
+  /** A browser makes no copy. */
+  clearPickedFiles(): Promise<void> {
+    return Promise.resolve();
+  }
 }

@@ -1,8 +1,11 @@
 import { delay } from 'es-toolkit';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FilePicker } from './types';
+
+/** The subdirectory of the cache directory that expo-document-picker copies into. */
+const COPY_DIRECTORY = 'DocumentPicker';
 
 export const deviceFilePicker: FilePicker = {
   async pickFile() {
@@ -33,5 +36,13 @@ export const deviceFilePicker: FilePicker = {
         }
       },
     };
+  },
+
+  clearPickedFiles() {
+    const directory = new Directory(Paths.cache, COPY_DIRECTORY);
+    if (directory.exists) {
+      directory.delete();
+    }
+    return Promise.resolve();
   },
 };

@@ -12,4 +12,6 @@ export interface PickedFile extends ByteSource {
 export interface FilePicker {
   /** Resolves to `null` when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes every copy, including one that a terminated import has left. */
+  clearPickedFiles(): Promise<void>;
 }

@@ -62,7 +62,7 @@ export function createTestServices({ isOnline = true, isSignedIn = true } = {}) 
       invalidateToken: jest.fn(async () => {}),
       onReceive: jest.fn(() => () => {}),
     },
-    filePicker: { pickFile: jest.fn(async () => null) },
+    filePicker: { pickFile: jest.fn(async () => null), clearPickedFiles: jest.fn(async () => {}) },
     pdfExporter: { sharePdf: jest.fn(async () => {}) },
     DateTimePicker: jest.fn(() => null),
     connectBackend: () => ({ auth: createFakeAuth(user), firestore: {}, functions: {} }),

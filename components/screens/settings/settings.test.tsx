@@ -105,6 +105,10 @@ describe('sign-out', () => {
       expect(services.fileStore.deleteDirectory).toHaveBeenCalledWith(TEST_USER_ID);
     });
 
+    it('deletes the copies of picked files', () => {
+      expect(services.filePicker.clearPickedFiles).toHaveBeenCalled();
+    });
+
     it('cancels reminders', () => {
       expect(services.localNotifications.clearNotifications).toHaveBeenCalled();
     });
