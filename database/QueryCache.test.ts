@@ -136,6 +136,15 @@ describe('with a server', () => {
     expect(await loadRowsAfterRestart(POSTS)).toEqual([createRow('b')]);
   });
 
+  it("removes a deleted document's subcollections from storage", async () => {
+    const comments = { collectionPath: 'groups/g/posts/a/comments', schema };
+    await (await launchCache()).loadRows(comments, [createRow('c', comments)]);
+
+    await (await launchCache()).loadRows({ documentPath: 'groups/g/posts/a', schema }, []);
+
+    expect(await loadRowsAfterRestart(comments)).toBeUndefined();
+  });
+
   it('shares one listener among subscribers', async () => {
     const { cache, listeners } = await launchCache();
 

@@ -155,7 +155,7 @@ export class QueryCache {
     }
     if ('documentPath' in definition && rows.length === 0) {
       this.storage
-        .removeMatches((path) => path === definition.documentPath)
+        .removeMatches((path) => `${path}/`.startsWith(`${definition.documentPath}/`))
         .catch(this.reportError);
     }
     await this.storage.writeRows(getQueryKey(definition), rows);
