@@ -19,7 +19,7 @@ export const transfer: typeof korean = {
     submit: 'Import',
     titleLabel: 'Title (optional)',
     titleHint: 'Leave it empty to get a title from the content.',
-    dateLabel: 'Meeting',
+    dateLabel: 'Meeting start',
     dateHint: 'Deadlines such as “by Friday” are counted from this date.',
     futureDate: 'Choose the past date and time when the meeting took place.',
     lineCount_one: '{{count}} line',

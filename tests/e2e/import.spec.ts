@@ -30,7 +30,7 @@ test("an imported transcript's deadline counts from the edited meeting date", as
   await openImportScreen(page);
   await chooseFile(page, { name: 'teams.vtt', buffer: Buffer.from(WEB_VTT) });
 
-  await page.getByRole('button', { name: /^Meeting date/ }).click();
+  await page.getByRole('button', { name: /^Meeting start date/ }).click();
   await page.getByLabel('date picker').fill('2020-01-07');
   await pressButton(page, 'OK');
   await submitImport(page);

@@ -50,9 +50,7 @@ export function FileCard({ selection: { file, result }, onReplace }: FileCardPro
           <IconTile icon={result?.kind === 'audio' ? 'musical-notes' : 'document-text'} />
         )}
         <View className="flex-1 gap-0.5">
-          <AppText variant="rowTitle" numberOfLines={3}>
-            {file.name.normalize('NFC')}
-          </AppText>
+          <AppText variant="rowTitle">{file.name.normalize('NFC')}</AppText>
           {result && result.kind !== 'rejection' && <ContentSummary content={result} />}
         </View>
         {onReplace && (

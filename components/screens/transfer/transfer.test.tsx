@@ -49,7 +49,7 @@ describe('Import', () => {
   it('keeps an edited date when another file is chosen', async () => {
     const { services } = await renderImport();
     await chooseFile(services, TRANSCRIPT);
-    await pickDateTime(services, 'Meeting', MEETING_DATE);
+    await pickDateTime(services, 'Meeting start', MEETING_DATE);
 
     await chooseFile(services, TRANSCRIPT);
 
@@ -60,7 +60,7 @@ describe('Import', () => {
     const { services } = await renderImport();
     await chooseFile(services, TRANSCRIPT);
 
-    await pickDateTime(services, 'Meeting', addDays(new Date(), 1));
+    await pickDateTime(services, 'Meeting start', addDays(new Date(), 1));
     await pressControl('Import');
 
     expect(await screen.findByText(/Choose the past date/)).toBeOnTheScreen();
