@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { EncryptedStorage, type StorageServices } from './EncryptedStorage';
 
 /** Must be repeatable, because the app can be terminated before the new version is stored. */
-export type Migration = (storage: EncryptedStorage) => Promise<void>;
+type Migration = (storage: EncryptedStorage) => Promise<void>;
 
 /** The migration at index `i` converts format version `i + 1` to `i + 2`. */
 const MIGRATIONS: Migration[] = [];

@@ -8,7 +8,7 @@ import { createActiveRecording, type RecorderState, type StopReason } from './re
 import { recoverRecordings } from './recoverRecordings';
 import type { RecordingContext } from './types';
 
-export type StartResult =
+type StartResult =
   'started' | 'already-recording' | 'microphone-denied' | 'microphone-unavailable' | 'storage-full';
 
 /** The account's one recorder. It outlives every screen, and runs one command at a time. */

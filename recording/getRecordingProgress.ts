@@ -13,7 +13,7 @@ export type ProgressStep = 'upload' | ProcessingStage;
 export type StepStatus = 'pending' | 'running' | 'complete' | 'failed';
 
 /** `remote` means that the audio is on another phone. */
-export type UploadStatus = UploadActivity | { kind: 'offline' } | { kind: 'remote' };
+type UploadStatus = UploadActivity | { kind: 'offline' } | { kind: 'remote' };
 
 interface CurrentStep {
   /** The step that is running, or that failed. */

@@ -9,7 +9,7 @@ const MIN_URL_LIFETIME_MS = 5 * 60_000;
 /** A second failure this close to the first is not caused by the URL. */
 const REPEATED_FAILURE_DISTANCE_MS = 2_000;
 
-export interface PlayerState {
+interface PlayerState {
   phase: 'paused' | 'loading' | 'playing';
   /** `null` until the first seek or playback. */
   positionMs: number | null;
