@@ -1,6 +1,7 @@
+import { once } from 'node:events';
 import path from 'node:path';
 
-import { context } from 'esbuild';
+import express, { static as serveStatic } from 'express';
 
 import { DEV_PORTS, LOOPBACK_HOST } from '../config';
 import { runCommand } from './runCommand';
@@ -18,11 +19,11 @@ export async function serveWebExport(): Promise<void> {
     throw new Error(`expo export failed with exitCode=${exitCode}`);
   }
 
-  const server = await context({});
-  await server.serve({
-    host: LOOPBACK_HOST,
-    port: DEV_PORTS.webExport,
-    servedir: outputDirectory,
-    fallback: path.join(outputDirectory, 'index.html'),
-  });
+  const server = express()
+    .use(serveStatic(outputDirectory))
+    .use((_request, response) => response.sendFile('index.html', { root: outputDirectory }))
+    .listen(DEV_PORTS.webExport, LOOPBACK_HOST);
+  // A busy browser would otherwise reuse a connection that the server has closed.
+  server.keepAliveTimeout = 0;
+  await once(server, 'listening');
 }
