@@ -37,6 +37,12 @@ it('lists a post once when two sources hold it', () => {
   expect(listIds([{ data: [post] }, { data: [post] }])).toEqual(['post-1']);
 });
 
+it('lists a post once when only one source has seen its pin', () => {
+  const sources = [{ data: [createPost(1, { pinned: true })] }, { data: [createPost(1)] }];
+
+  expect(listIds(sources)).toEqual(['post-1']);
+});
+
 it('applies the filter to pinned posts', () => {
   const data = [createPost(2, { kind: 'notice', pinned: true }), createPost(1, { kind: 'idea' })];
 

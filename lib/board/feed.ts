@@ -51,10 +51,12 @@ export function mergeFeed(sources: FeedSource[], filter: FeedFilter): FeedItem[]
   const matchingItems = sources
     .flatMap(({ data }) => data ?? [])
     .filter((item) => filter === 'all' || getFeedKind(item) === filter);
-  const items = uniqBy(matchingItems, getFeedKey).sort(compareNewestFirst);
-  const [pinnedItems, otherItems] = partition(items, isPinned);
-  return [
-    ...pinnedItems,
-    ...otherItems.filter(({ createdAt }) => createdAt.getTime() >= boundaryMs),
-  ];
+  const [pinnedItems, otherItems] = partition(matchingItems.sort(compareNewestFirst), isPinned);
+  // Only a pinned post is in two sources, and one of them can still hold its unpinned copy.
+  const pinnedIds = new Set(pinnedItems.map(({ id }) => id));
+  return uniqBy(pinnedItems, ({ id }) => id).concat(
+    otherItems.filter(
+      (item) => item.createdAt.getTime() >= boundaryMs && (isPoll(item) || !pinnedIds.has(item.id))
+    )
+  );
 }

@@ -1,10 +1,10 @@
-import { eachDayOfInterval, lastDayOfMonth, max, min, startOfDay, startOfMonth } from 'date-fns';
+import { max, startOfDay } from 'date-fns';
 import { groupBy, sortBy } from 'es-toolkit';
 
 import type { CalendarEvent, EventTimes } from '~/api/model/event';
 import type { Task } from '~/api/model/task';
 
-import { getDayKey } from './days';
+import { getDayKey, listMonthDays } from './days';
 import { getLastDay } from './eventTimes';
 
 export type DueTask = Task & { dueAt: Date };
@@ -29,19 +29,19 @@ function sortEntries(entries: CalendarEntry[]): CalendarEntry[] {
   return sortBy(entries, [(entry) => getEntryTimes(entry).startAt.getTime(), 'id']);
 }
 
-function listCoveredDays(times: EventTimes, month: Date): Date[] {
-  const start = max([startOfDay(times.startAt), startOfMonth(month)]);
-  const end = min([getLastDay(times), lastDayOfMonth(month)]);
-  return start <= end ? eachDayOfInterval({ start, end }) : [];
-}
-
 /** Lists a multi-day event on each of its days in the month that contains `month`. */
 export function groupMonthEntries(entries: CalendarEntry[], month: Date): EntriesByDay {
+  const days = listMonthDays(month).map((day) => ({ key: getDayKey(day), startMs: day.getTime() }));
   const entriesByDay: EntriesByDay = {};
   for (const entry of sortEntries(entries)) {
-    for (const dayKey of listCoveredDays(getEntryTimes(entry), month).map(getDayKey)) {
-      entriesByDay[dayKey] ??= [];
-      entriesByDay[dayKey].push(entry);
+    const times = getEntryTimes(entry);
+    const firstDayMs = startOfDay(times.startAt).getTime();
+    const lastDayMs = getLastDay(times).getTime();
+    for (const { key } of days.filter(
+      ({ startMs }) => firstDayMs <= startMs && startMs <= lastDayMs
+    )) {
+      entriesByDay[key] ??= [];
+      entriesByDay[key].push(entry);
     }
   }
   return entriesByDay;
