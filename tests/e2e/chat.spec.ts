@@ -125,10 +125,10 @@ test('the typing indicator appears and expires on a phone whose clock is ahead',
 
 test('reading on one device clears the unread count on the other', async ({ openApp }) => {
   const { emma, sendAsMinsu } = await createChatTeam();
-  const phone = await openApp(emma);
-  const tablet = await openApp(emma);
   await sendAsMinsu('First');
   await sendAsMinsu('Second');
+  const phone = await openApp(emma);
+  const tablet = await openApp(emma);
   const groupCard = tablet.getByRole('button', { name: /^Launch team,/ });
   await expect(groupCard).toHaveAccessibleName(/2 unread/);
 

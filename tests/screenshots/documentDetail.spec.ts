@@ -83,6 +83,7 @@ test('typed, silent, failed and deleted documents', async ({ openPhone, t }) => 
   const owner = { groupId, ownerId: admin.userId };
   const page = await openPhone(admin);
   await page.getByRole('button', { name }).click();
+  await expect(page.getByText(t('documents.empty.title'))).toBeVisible();
 
   const typedFields = { recordingId: null, segmentCount: null, durationSec: null, keywords: [] };
   await writeMeeting({

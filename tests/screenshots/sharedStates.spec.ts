@@ -62,6 +62,7 @@ test('removed member, deleted account and root error', async ({ openPhone, t }) 
   const { groupId, name } = await createTestGroup({ admin });
   const page = await openPhone(admin);
   await page.getByRole('button', { name }).click();
+  await expect(page.getByText(t('documents.empty.title'))).toBeVisible();
 
   await adminFirestore.doc(`groups/${groupId}/members/${admin.userId}`).delete();
   await expect(page.getByText(t('groups.unavailable.title'))).toBeVisible();
