@@ -19,9 +19,6 @@ const SCROLL_ANCHORING = {
   autoscrollToTopThreshold: FOLLOW_THRESHOLD_POINTS,
 };
 
-/** In list heights. Until the user drags, the scroll to the unread marker must not load a page. */
-const LOAD_THRESHOLDS = { beforeDrag: 0.01, afterDrag: 0.5 };
-
 interface MessageListProps {
   listRef: RefObject<FlatList<ChatRow> | null>;
   getMember: (userId: string | null) => MemberLabel;
@@ -49,7 +46,6 @@ export function MessageList({
   const { handleScrollFailure, cancelMarkerScroll } = useScrollToUnreadMarker(listRef, rows);
   // The newest message's time when the user scrolled away from it; `undefined` while following.
   const [followedUntil, setFollowedUntil] = useState<Date>();
-  const [loadThreshold, setLoadThreshold] = useState(LOAD_THRESHOLDS.beforeDrag);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const isFollowing = nativeEvent.contentOffset.y <= FOLLOW_THRESHOLD_POINTS;
@@ -78,8 +74,7 @@ export function MessageList({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onEndReached={loadMore}
-        onEndReachedThreshold={loadThreshold}
-        onScrollBeginDrag={() => setLoadThreshold(LOAD_THRESHOLDS.afterDrag)}
+        onEndReachedThreshold={0.5}
         onScroll={handleScroll}
         onScrollToIndexFailed={handleScrollFailure}
       />
