@@ -59,6 +59,7 @@ describe('"Name: text" lines', () => {
     'Here is the plan: ship it',
     'Note: bring a laptop',
     '결론: 다음 주에 출시',
+    '준비물:',
     '- 식비: 10만 원',
     '1. 식비: 10만 원',
   ])('keeps the continuation line %j in its turn', (line) => {
@@ -72,8 +73,15 @@ describe('"Name: text" lines', () => {
     expect(parseTurns('Sarah:', 'Hello')).toEqual([['Sarah', 'Hello']]);
   });
 
-  it('omits a turn without speech', () => {
-    expect(parseTurns('Sarah:', 'Tom: Hello')).toEqual([['Tom', 'Hello']]);
+  it("omits a speaker's turn without speech", () => {
+    expect(parseTurns('Sarah:', 'Tom: Hello', 'Sarah: Bye')).toEqual([
+      ['Tom', 'Hello'],
+      ['Sarah', 'Bye'],
+    ]);
+  });
+
+  it('keeps a last line that is only a label', () => {
+    expect(parseTurns('민수: 네', '준비물:')).toEqual([['민수', '네 준비물:']]);
   });
 
   it('keeps markup as text', () => {
@@ -109,6 +117,13 @@ describe('"Name 00:12" headings', () => {
       ]);
     }
   );
+
+  it('keeps speech whose clock time fits between two headings', () => {
+    expect(parseTurns('민수 10:00', '점심 12:30', '지은 15:00', '네')).toEqual([
+      ['민수', '점심 12:30'],
+      ['지은', '네'],
+    ]);
+  });
 
   it('keeps a last line that ends in a clock time', () => {
     expect(parseTurns('Sarah 00:12', 'Maybe 10:30')).toEqual([['Sarah', 'Maybe 10:30']]);
@@ -146,6 +161,7 @@ describe('speech without a speaker', () => {
     '2027년 1월 13일에 출시',
     '참석자: 질문 하나만 할게',
     '시간: 더 필요함',
+    '준비물:',
     '결론: 다음 주에 출시',
   ])('keeps %j before the first turn', (line) => {
     expect(parseTurns(line, '민수: 네')).toEqual([

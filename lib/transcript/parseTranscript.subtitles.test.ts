@@ -64,6 +64,7 @@ describe('cue text', () => {
     'https://example.com/?a=1&copy=2',
     '10:30 works for me',
     'NOTE THE DATE',
+    '준비물:',
     '42',
   ])('keeps %j', (cueText) => {
     expect(parseCue(cueText)).toEqual([['', cueText]]);

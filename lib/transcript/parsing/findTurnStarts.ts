@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import { parseClockTime } from '../../time/clockTime';
 import { isNameLike, LABEL, LABEL_COLON, selectSpeakerLabels } from './speakerLabels';
 
-interface TurnStart {
+export interface TurnStart {
   lineIndex: number;
   speakerLabel: string;
   startMs: number | null;

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 
 import type { SpeechSegment } from '~/api/model/transcript';
 
+import { filterBySpeech } from './filterBySpeech';
 import { findTurnStarts } from './findTurnStarts';
 import { parsePreamble } from './parsePreamble';
 
@@ -11,7 +12,7 @@ const FOOTER_LINES = ['Transcribed by https://otter.ai', 'clovanote.naver.com'];
 /** Parses `Name: text` lines, or turns under a `Name 00:12` line. A turn ends at the next one. */
 export function parsePlainText(allLines: string[]): SpeechSegment[] {
   const lines = compact(allLines).filter((line) => !FOOTER_LINES.includes(line));
-  const turnStarts = findTurnStarts(lines);
+  const turnStarts = filterBySpeech(findTurnStarts(lines), (index) => index + 1 < lines.length);
   const segments = parsePreamble(lines.slice(0, turnStarts[0]?.lineIndex));
 
   let startMs = 0;

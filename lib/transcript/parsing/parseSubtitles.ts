@@ -5,6 +5,7 @@ import { decode } from 'html-entities';
 import type { SpeechSegment } from '~/api/model/transcript';
 
 import { getContentLines, isTimingLine, formatStrictSrt } from './cueLines';
+import { filterBySpeech } from './filterBySpeech';
 import { findPrefixedLines } from './findTurnStarts';
 import { normalizeLine } from './normalizeLine';
 import { parsePreamble } from './parsePreamble';
@@ -43,10 +44,12 @@ function parseVoiceSpans(srt: string): VoiceSpan[] {
 /** Creates a segment for each span, and for each `Name: text` line of a span without a voice. */
 function createSegments(spans: VoiceSpan[]): SpeechSegment[] {
   const cueLines = spans.flatMap((span) => span.lines.map((text) => ({ span, text })));
-  const prefixedLines = findPrefixedLines(
-    cueLines.map(({ span, text }) =>
-      span.speakerLabel === '' ? text.replace(SPEAKER_CHANGE_PATTERN, '') : ''
-    )
+  const unvoicedLines = cueLines.map(({ span, text }) =>
+    span.speakerLabel === '' ? text.replace(SPEAKER_CHANGE_PATTERN, '') : ''
+  );
+  const prefixedLines = filterBySpeech(
+    findPrefixedLines(unvoicedLines),
+    (index) => cueLines[index + 1]?.span === cueLines[index]?.span
   );
   const prefixedLinesByIndex = new Map(prefixedLines.map((line) => [line.lineIndex, line]));
 
