@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { addHours, subDays } from 'date-fns';
+import { addHours, subSeconds } from 'date-fns';
 
 import { getCollectionPath, getEntityPath } from '~/api/model/paths';
-import { addMessage } from '~/api/service/chat';
+import { addMessage, MESSAGE_PAGE_SIZE } from '~/api/service/chat';
 import { DEV_PORTS } from '~/dev/config';
 
 import { adminFirestore } from '../support/admin';
@@ -11,6 +11,7 @@ import { createTeam } from './support/createTeam';
 import { expect, restartApp, setOffline, test } from './support/fixtures';
 import { listStorageKeys } from './support/listStorageKeys';
 import { pressButton } from './support/pressButton';
+import { trackQueryLimits } from './support/trackQueryLimits';
 
 async function createChatTeam() {
   const { groupId, emma, minsu } = await createTeam();
@@ -18,6 +19,21 @@ async function createChatTeam() {
     return addMessage(minsu.backend, { groupId, userId: minsu.userId }, text);
   }
   return { emma, minsu, groupId, sendAsMinsu };
+}
+
+/** Returns a member who joined just before the newest `unreadCount` of `messageCount` messages. */
+async function createUserWithUnreadMessages(unreadCount: number, messageCount: number) {
+  const { emma, minsu, groupId } = await createChatTeam();
+  await writeMessages(groupId, minsu.userId, messageCount);
+  const { docs } = await adminFirestore
+    .collection(getCollectionPath(groupId, 'messages'))
+    .orderBy('sentAt')
+    .limitToLast(unreadCount)
+    .get();
+  await adminFirestore
+    .doc(getEntityPath(groupId, 'members', emma.userId))
+    .update({ joinedAt: subSeconds(docs[0].get('sentAt').toDate(), 1) });
+  return emma;
 }
 
 async function openChat(page: Page) {
@@ -69,16 +85,37 @@ test('older history loads on scroll without moving the visible messages', async 
   expect(await getOffsetInList(page, 'Message 11')).toBe(expectedOffset);
 });
 
+test('opening at an unread marker near the end of the page requests no older page', async ({
+  openApp,
+}) => {
+  const page = await openApp(await createUserWithUnreadMessages(49, 60));
+  const queryLimits = trackQueryLimits(page, 'messages');
+  // The unread badge starts the first page's listener at launch.
+  await restartApp(page);
+
+  await openChat(page);
+  await expect(page.getByText('New messages')).toBeInViewport();
+  await pressButton(page, 'Jump to latest');
+  await expect(getMessage(page, 'Message 60')).toBeInViewport();
+
+  expect(Math.max(...queryLimits)).toBe(MESSAGE_PAGE_SIZE);
+});
+
+test('scrolling past an unread marker near the end of the page loads older history', async ({
+  openApp,
+}) => {
+  const page = await openChat(await openApp(await createUserWithUnreadMessages(49, 60)));
+  await expect(page.getByText('New messages')).toBeInViewport();
+
+  await scrollUpUntilVisible(page, 'Message 1');
+
+  await expect(getMessage(page, 'Message 1')).toBeVisible();
+});
+
 test('the chat opens at the unread marker, and jumps to the latest message', async ({
   openApp,
 }) => {
-  const { emma, minsu, groupId } = await createChatTeam();
-  await adminFirestore
-    .doc(getEntityPath(groupId, 'members', emma.userId))
-    .update({ joinedAt: subDays(new Date(), 1) });
-  await writeMessages(groupId, minsu.userId, 30);
-
-  const page = await openChat(await openApp(emma));
+  const page = await openChat(await openApp(await createUserWithUnreadMessages(30, 30)));
   await expect(page.getByText('New messages')).toBeInViewport();
 
   await pressButton(page, 'Jump to latest');

@@ -10,6 +10,7 @@ import { type ChatRow, createChatRows, selectUnreadMessages } from '~/lib/chat/c
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
 import { OlderMessagesStatus } from './OlderMessagesStatus';
+import { usePrefetchOlderMessages } from './usePrefetchOlderMessages';
 import { useScrollToUnreadMarker } from './useScrollToUnreadMarker';
 
 /** Within this distance of the newest message, the list follows new messages. */
@@ -41,9 +42,10 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const { userId } = useSession();
   const isAnimated = useMotionDurationMs() > 0;
-  const { data: messages = [], loadMore } = history;
+  const { data: messages = [] } = history;
   const rows = useMemo(() => createChatRows(messages, firstUnreadId), [messages, firstUnreadId]);
   const { handleScrollFailure, cancelMarkerScroll } = useScrollToUnreadMarker(listRef, rows);
+  const viewabilityProps = usePrefetchOlderMessages(rows, history);
   // The newest message's time when the user scrolled away from it; `undefined` while following.
   const [followedUntil, setFollowedUntil] = useState<Date>();
 
@@ -73,10 +75,9 @@ export function MessageList({
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        onEndReached={loadMore}
-        onEndReachedThreshold={0.5}
         onScroll={handleScroll}
         onScrollToIndexFailed={handleScrollFailure}
+        {...viewabilityProps}
       />
       {followedUntil && (
         <JumpToLatestButton

@@ -1,5 +1,5 @@
 import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
-import type { FlatList } from 'react-native';
+import { type FlatList, useWindowDimensions } from 'react-native';
 
 import { MESSAGE_PAGE_SIZE } from '~/api/service/chat';
 import type { ChatRow } from '~/lib/chat/chatRows';
@@ -24,6 +24,7 @@ export function useScrollToUnreadMarker(
   listRef: RefObject<FlatList<ChatRow> | null>,
   rows: ChatRow[]
 ): MarkerScroll {
+  const { height: windowHeight } = useWindowDimensions();
   const [cancelledMarkerId, setCancelledMarkerId] = useState<string>();
   const [failureCount, setFailureCount] = useState(0);
   const markerIndex = rows.findIndex(({ hasUnreadMarker }) => hasUnreadMarker);
@@ -51,12 +52,13 @@ export function useScrollToUnreadMarker(
     return () => clearTimeout(timer);
   }, [markerId, failureCount]);
 
-  // The marker's row has no layout yet. Scrolling towards it makes the list render it.
+  // The marker's row has no layout yet. Scrolling towards it makes the list render it. The scroll
+  // stops short of the last measured row, because passing the marker can load an older page.
   function handleScrollFailure({
     highestMeasuredFrameIndex,
     averageItemLength,
   }: ScrollFailure): void {
-    const offset = highestMeasuredFrameIndex * averageItemLength;
+    const offset = Math.max(highestMeasuredFrameIndex * averageItemLength - 2 * windowHeight, 0);
     listRef.current?.scrollToOffset({ offset, animated: false });
     setFailureCount((count) => count + 1);
   }
