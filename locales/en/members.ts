@@ -60,7 +60,7 @@ export const members: typeof korean = {
     title: 'Leave group',
     question: 'Leave this group?',
     message:
-      'You lose access to “{{groupName}}”, and your open tasks become unassigned. What you shared stays in the group.',
+      'You lose access to “{{groupName}}”, your unsaved drafts there are deleted, and your open tasks become unassigned. What you shared stays in the group.',
     successor: '{{name}} becomes the admin.',
     lastMember: 'You are the last member, so leaving deletes the group.',
     confirm: 'Leave',
