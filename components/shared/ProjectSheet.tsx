@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ColorDot } from '~/components/ui/ColorDot';
 import { OptionSheet } from '~/components/ui/OptionSheet';
 import { getCategoryColor } from '~/components/ui/theme/tokens';
 import { useProjects } from '~/hooks/useClassification';
@@ -33,7 +34,7 @@ export function ProjectSheet({
         ...projects.map(({ id, name }) => ({
           value: id,
           label: name,
-          dotColor: getCategoryColor(id),
+          leading: <ColorDot color={getCategoryColor(id)} />,
         })),
       ]}
       footer={<ClassificationLink groupId={groupId} onCloseSheet={sheetProps.onClose} />}

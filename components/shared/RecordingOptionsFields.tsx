@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { contentLanguageSchema, spokenLanguageSchema } from '~/api/model/language';
 import type { RecordingOptions } from '~/api/model/recording';
+import { ColorDot } from '~/components/ui/ColorDot';
 import { InlineNotice } from '~/components/ui/InlineNotice';
 import { ListCard } from '~/components/ui/ListCard';
 import { ListRow } from '~/components/ui/ListRow';
@@ -77,7 +78,7 @@ export function RecordingOptionsFields({
           ...projects.map(({ id, name }) => ({
             value: id,
             label: name,
-            dotColor: getCategoryColor(id),
+            leading: <ColorDot color={getCategoryColor(id)} />,
           })),
         ]}
         value={options.projectId}

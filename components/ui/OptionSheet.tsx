@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { BottomSheet } from './BottomSheet';
-import { ColorDot } from './ColorDot';
 import type { IconName } from './Icon';
 import { ListCard } from './ListCard';
 import { OptionRow } from './OptionRow';
-import type { ColorToken } from './theme/tokens';
 import { useSheetAction } from './useSheetAction';
 
 export interface SheetOption<Value> {
@@ -13,8 +11,7 @@ export interface SheetOption<Value> {
   label: string;
   description?: string;
   icon?: IconName;
-  dotColor?: ColorToken;
-  /** Drawn in place of the dot, such as an `Avatar`. */
+  /** Drawn before the label, such as a `ColorDot` or an `Avatar`. */
   leading?: ReactNode;
   disabled?: boolean;
 }
@@ -47,7 +44,7 @@ export function OptionSheet<Value extends string | number | null>({
           <OptionRow
             key={String(option.value)}
             icon={option.icon}
-            leading={option.leading ?? (option.dotColor && <ColorDot color={option.dotColor} />)}
+            leading={option.leading}
             title={option.label}
             subtitle={option.description}
             isSelected={option.value === value}

@@ -10,6 +10,7 @@ import {
 } from '~/api/model/transcriptEditing';
 import { useCopyText } from '~/components/shared/useCopyText';
 import { ActionSheet } from '~/components/ui/ActionSheet';
+import { ColorDot } from '~/components/ui/ColorDot';
 import { OptionSheet, type SheetOption } from '~/components/ui/OptionSheet';
 import { TextPromptSheet } from '~/components/ui/TextPromptSheet';
 import { useToast } from '~/components/ui/useToast';
@@ -51,9 +52,13 @@ export function SegmentSheets({
     ...speakers.map(({ label, displayName, color }) => ({
       value: label,
       label: displayName,
-      dotColor: color,
+      leading: <ColorDot color={color} />,
     })),
-    { value: null, label: t('documentDetail.transcript.newSpeaker'), dotColor: 'muted' },
+    {
+      value: null,
+      label: t('documentDetail.transcript.newSpeaker'),
+      leading: <ColorDot color="muted" />,
+    },
   ];
 
   // Not `useToastAction`, which would ignore another line's change while this one is running.
