@@ -9,6 +9,7 @@ import { InlineNotice } from './InlineNotice';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { ScreenScrollView } from './ScreenScrollView';
+import { ScrollToErrorContext, useScrollToFieldError } from './useScrollToFieldError';
 
 interface FormScreenProps {
   title: string;
@@ -36,14 +37,18 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollViewRef, footerRef, handleScroll, scrollToError } = useScrollToFieldError();
 
   return (
     <Screen>
       <ScreenHeader title={title} onBack={onClose} backIcon={closeIcon} />
-      <ScreenScrollView bottomOffset={footerHeight}>{children}</ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef} bottomOffset={footerHeight} onScroll={handleScroll}>
+        <ScrollToErrorContext value={scrollToError}>{children}</ScrollToErrorContext>
+      </ScreenScrollView>
       {/* The keyboard covers the bottom inset, so the footer rises by that much less. */}
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <View
+          ref={footerRef}
           className="gap-3 bg-background px-4 py-3"
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
           {errorMessage ? <InlineNotice tone="error" message={errorMessage} /> : null}

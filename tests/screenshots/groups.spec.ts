@@ -29,7 +29,7 @@ test('empty group list and its forms', async ({ openPhone, t }) => {
   await page.getByRole('button', { name: t('groups.join.title') }).click();
   await page.getByRole('textbox').fill('00000000');
   await pressButton(page, t('groups.join.submit'));
-  await expect(page.getByText(t('errors.invite-code-unknown'))).toBeVisible();
+  await expect(page.getByText(t('errors.invite-code-unknown'))).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'groups-join-error');
 });
 

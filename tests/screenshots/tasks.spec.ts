@@ -94,7 +94,7 @@ test('calendar and event', async ({ openPhone, seed, language, t }) => {
 
   await pressButton(page, t('calendar.form.editHeader'));
   await pickDateTime(page, t('calendar.form.end'), subDays(new Date(), 2), t);
-  await expect(page.getByText(t('calendar.form.endBeforeStart'))).toBeVisible();
+  await expect(page.getByText(t('calendar.form.endBeforeStart'))).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'calendar-edit-invalid');
 });
 
@@ -121,7 +121,7 @@ test('empty states and a task that is added offline', async ({ openPhone, langua
   await pressButton(page, t('tasks.deadline.add'));
   await pressButton(page, t('tasks.reminder.add'));
   await pickDateTime(page, t('tasks.reminder.label'), subDays(new Date(), 1), t);
-  await expect(page.getByText(t('tasks.reminder.inPast'))).toBeVisible();
+  await expect(page.getByText(t('tasks.reminder.inPast'))).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'tasks-new-invalid');
 
   await setOffline(page, true);
