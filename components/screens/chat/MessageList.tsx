@@ -44,8 +44,13 @@ export function MessageList({
   const isAnimated = useMotionDurationMs() > 0;
   const { data: messages = [] } = history;
   const rows = useMemo(() => createChatRows(messages, firstUnreadId), [messages, firstUnreadId]);
-  const { handleScrollFailure, cancelMarkerScroll } = useScrollToUnreadMarker(listRef, rows);
-  const viewabilityProps = usePrefetchOlderMessages(rows, history);
+  const markerIndex = useMemo(() => rows.findIndex((row) => row.hasUnreadMarker), [rows]);
+  const { handleScrollFailure, cancelMarkerScroll } = useScrollToUnreadMarker(
+    listRef,
+    firstUnreadId,
+    markerIndex
+  );
+  const viewabilityProps = usePrefetchOlderMessages(history, markerIndex);
   // The newest message's time when the user scrolled away from it; `undefined` while following.
   const [followedUntil, setFollowedUntil] = useState<Date>();
 

@@ -18,12 +18,11 @@ type ViewabilityProps = Pick<
  * unread marker, so opening the chat at the marker reads one page only.
  */
 export function usePrefetchOlderMessages(
-  rows: ChatRow[],
-  { hasMore, loadMore }: ChatHistory
+  { data: messages = [], hasMore, loadMore }: ChatHistory,
+  markerIndex: number
 ): ViewabilityProps {
   const [oldestViewableIndex, setOldestViewableIndex] = useState(0);
-  const markerIndex = rows.findIndex(({ hasUnreadMarker }) => hasUnreadMarker);
-  const minPrefetchIndex = Math.max(rows.length - PREFETCH_ROW_COUNT, markerIndex + 1);
+  const minPrefetchIndex = Math.max(messages.length - PREFETCH_ROW_COUNT, markerIndex + 1);
   const shouldPrefetch = hasMore && oldestViewableIndex >= minPrefetchIndex;
   const loadOlderPage = useEffectEvent(() => loadMore());
 
@@ -31,7 +30,7 @@ export function usePrefetchOlderMessages(
     if (shouldPrefetch) {
       loadOlderPage();
     }
-  }, [shouldPrefetch, rows.length]);
+  }, [shouldPrefetch, messages.length]);
 
   const onViewableItemsChanged = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<ChatRow>[] }) =>

@@ -19,16 +19,15 @@ interface MarkerScroll {
   cancelMarkerScroll: () => void;
 }
 
-/** Scrolls each new unread marker into view. */
+/** Scrolls each new unread marker into view. `markerIndex` is -1 without a marker. */
 export function useScrollToUnreadMarker(
   listRef: RefObject<FlatList<ChatRow> | null>,
-  rows: ChatRow[]
+  markerId: string | undefined,
+  markerIndex: number
 ): MarkerScroll {
   const { height: windowHeight } = useWindowDimensions();
   const [cancelledMarkerId, setCancelledMarkerId] = useState<string>();
   const [failureCount, setFailureCount] = useState(0);
-  const markerIndex = rows.findIndex(({ hasUnreadMarker }) => hasUnreadMarker);
-  const markerId = rows[markerIndex]?.message.id;
 
   const scrollToMarker = useEffectEvent(() => {
     // An older marker appears with a page that the user is scrolling to, and must not move the list.
