@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ColorDot } from '~/components/ui/ColorDot';
 import { OptionSheet } from '~/components/ui/OptionSheet';
-import { getCategoryColor } from '~/components/ui/theme/tokens';
 import { useProjects } from '~/hooks/useClassification';
 
 import { ClassificationLink } from './ClassificationLink';
+import { createProjectOptions } from './createProjectOptions';
 
 interface ProjectSheetProps {
   groupId: string;
@@ -29,14 +28,7 @@ export function ProjectSheet({
   return (
     <OptionSheet
       title={t('documents.filter.project')}
-      options={[
-        { value: null, label: nullLabel },
-        ...projects.map(({ id, name }) => ({
-          value: id,
-          label: name,
-          leading: <ColorDot color={getCategoryColor(id)} />,
-        })),
-      ]}
+      options={createProjectOptions(projects, nullLabel)}
       footer={<ClassificationLink groupId={groupId} onCloseSheet={sheetProps.onClose} />}
       {...sheetProps}
     />

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { contentLanguageSchema, spokenLanguageSchema } from '~/api/model/language';
 import type { RecordingOptions } from '~/api/model/recording';
-import { ColorDot } from '~/components/ui/ColorDot';
 import { InlineNotice } from '~/components/ui/InlineNotice';
 import { ListCard } from '~/components/ui/ListCard';
 import { ListRow } from '~/components/ui/ListRow';
 import { OptionSheet } from '~/components/ui/OptionSheet';
-import { getCategoryColor } from '~/components/ui/theme/tokens';
 import { useProjects } from '~/hooks/useClassification';
 
+import { createProjectOptions } from './createProjectOptions';
 import { TemplatePicker } from './TemplatePicker';
 
 interface RecordingOptionsFieldsProps {
@@ -73,14 +72,7 @@ export function RecordingOptionsFields({
       <OptionSheet
         isVisible={openField === 'projectId'}
         title={t('record.options.project')}
-        options={[
-          { value: null, label: t('common.none') },
-          ...projects.map(({ id, name }) => ({
-            value: id,
-            label: name,
-            leading: <ColorDot color={getCategoryColor(id)} />,
-          })),
-        ]}
+        options={createProjectOptions(projects, t('common.none'))}
         value={options.projectId}
         onSelect={(projectId) => changeOptions({ projectId })}
         onClose={closeSheet}
