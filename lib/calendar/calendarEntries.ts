@@ -37,9 +37,8 @@ export function groupMonthEntries(entries: CalendarEntry[], month: Date): Entrie
     const times = getEntryTimes(entry);
     const firstDayMs = startOfDay(times.startAt).getTime();
     const lastDayMs = getLastDay(times).getTime();
-    for (const { key } of days.filter(
-      ({ startMs }) => firstDayMs <= startMs && startMs <= lastDayMs
-    )) {
+    const coveredDays = days.filter(({ startMs }) => firstDayMs <= startMs && startMs <= lastDayMs);
+    for (const { key } of coveredDays) {
       entriesByDay[key] ??= [];
       entriesByDay[key].push(entry);
     }
