@@ -60,16 +60,12 @@ describe.each([
   ['Board', 'boardReadAt', POST],
   ['Chat', 'chatReadAt', MESSAGE],
 ])('the %s tab behind the app lock', (tabName, field, documents) => {
-  let session;
-
-  function listQueuedPayloads() {
-    return session.outbox.store.getState().entries.map(({ payload }) => payload);
-  }
+  let listQueuedPayloads;
 
   beforeEach(async () => {
     const { screenLock } = createTestServices();
     screenLock.authenticateUser.mockResolvedValueOnce(false);
-    ({ session } = await renderTab(tabName, documents, {
+    ({ listQueuedPayloads } = await renderTab(tabName, documents, {
       preferences: { isAppLockEnabled: true },
       services: { screenLock },
     }));

@@ -98,5 +98,11 @@ export async function renderApp({
       </SessionContext>
     </RuntimeProvider>
   );
-  return { navigation, runtime, services, session };
+  return {
+    navigation,
+    runtime,
+    services,
+    session,
+    listQueuedPayloads: () => session.outbox.store.getState().entries.map(({ payload }) => payload),
+  };
 }

@@ -14,7 +14,7 @@ function createNoteData(summaries, documentFields) {
 }
 
 /** Renders a screen of a typed document that has one version by another member for each summary. */
-export async function renderNote({
+export function renderNote({
   route = 'DocumentDetail',
   summaries = [NOTE_SUMMARY],
   document,
@@ -22,17 +22,12 @@ export async function renderNote({
   ...appOptions
 } = {}) {
   const documents = createNoteData(summaries, document);
-  const app = await renderApp({
+  return renderApp({
     route,
     params: { ...NOTE_KEY, ...params },
     documents,
     ...appOptions,
   });
-  return {
-    ...app,
-    listQueuedPayloads: () =>
-      app.session.outbox.store.getState().entries.map(({ payload }) => payload),
-  };
 }
 
 export function setServerSummaries(summaries) {

@@ -7,8 +7,6 @@ import { DEFAULT_RECORDING_OPTIONS } from '~/recording/localRecording';
 import { pressControl } from '~/tests/unit/pressControl';
 import { mockCallable, renderApp, TEST_GROUP_ID, TEST_USER_ID } from '~/tests/unit/renderApp';
 
-// The recorder polls on an interval, which must fire only inside `act`.
-
 function listLocalRecordings({ session }) {
   return Object.values(session.recording.localRecordingStore.getState());
 }
