@@ -42,6 +42,13 @@ async function openChat(page: Page) {
   return page;
 }
 
+/** A query is stored once its listener has received the server's rows. */
+async function waitForMessageListeners(pages: Page[], listenerCount: number) {
+  for (const page of pages) {
+    await expect.poll(() => listStorageKeys(page, '/messages?')).toHaveLength(listenerCount);
+  }
+}
+
 function getComposer(page: Page) {
   return page.getByRole('textbox', { name: 'Message' });
 }
@@ -138,10 +145,13 @@ test('the typing indicator appears and expires on a phone whose clock is ahead',
 
 test('reading on one device clears the unread count on the other', async ({ openApp }) => {
   const { emma, sendAsMinsu } = await createChatTeam();
-  await sendAsMinsu('First');
-  await sendAsMinsu('Second');
   const phone = await openApp(emma);
   const tablet = await openApp(emma);
+  await waitForMessageListeners([phone, tablet], 1);
+  await sendAsMinsu('First');
+  // The first unread message starts the listener of the first page.
+  await waitForMessageListeners([phone, tablet], 2);
+  await sendAsMinsu('Second');
   const groupCard = tablet.getByRole('button', { name: /^Launch team,/ });
   await expect(groupCard).toHaveAccessibleName(/2 unread/);
 
